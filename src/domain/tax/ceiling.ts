@@ -1,0 +1,36 @@
+import { buildMonth, getMonthNumber, getYear, type IsoDate } from '../dates';
+import type { Cents } from '../money';
+import type { Profile } from '../records';
+import { getRowInForce, MEI_CEILINGS } from './tables';
+
+export function getStatutoryCeiling(year: number): Cents {
+  return getRowInForce(MEI_CEILINGS, buildMonth(year, 1)).annualCeiling;
+}
+
+/** Returns the owner's ceiling for `year`, or the statutory one, before proration. */
+export function getAnnualCeiling(
+  profile: Pick<Profile, 'annualCeilingByYear'>,
+  year: number,
+): Cents {
+  return profile.annualCeilingByYear[year] ?? getStatutoryCeiling(year);
+}
+
+/** Returns `overrides` with `ceiling` for `year`. The statutory value is not stored, so the year keeps following the law. */
+export function setAnnualCeiling(
+  overrides: Profile['annualCeilingByYear'],
+  year: number,
+  ceiling: Cents,
+): Profile['annualCeilingByYear'] {
+  const { [year]: _previous, ...otherYears } = overrides;
+  return ceiling === getStatutoryCeiling(year) ? otherYears : { ...otherYears, [year]: ceiling };
+}
+
+/** Returns the limit for `year`: prorated in the year of `openingDate`, zero before it and whole after it. */
+export function prorateCeiling(annualCeiling: Cents, openingDate: IsoDate, year: number): Cents {
+  if (year < getYear(openingDate)) {
+    return 0;
+  }
+  const monthCount = year === getYear(openingDate) ? 13 - getMonthNumber(openingDate) : 12;
+  // The law states the monthly figure rounded to a cent, so 12 times that figure is not the annual ceiling.
+  return monthCount === 12 ? annualCeiling : Math.round(annualCeiling / 12) * monthCount;
+}
