@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ACTIVITIES, type Activity } from '../../domain/records';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { useField, type FieldBinding } from './useField';
+
+export function ActivityField<Values extends FieldValues>(
+  binding: FieldBinding<Values, Activity>,
+): ReactNode {
+  const { t } = useTranslation();
+  const { value, onChange } = useField<Values, Activity>(binding);
+  const options = ACTIVITIES.map(activity => ({
+    value: activity,
+    label: t(`common.activities.${activity}`),
+  }));
+  return (
+    <View style={styles.field}>
+      <SegmentedControl
+        label={t('common.activity')}
+        options={options}
+        value={value}
+        onChange={onChange}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,91 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { createStyles } from '../../theme/theme';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { ListRow, type ListRowProps } from './ListRow';
+
+interface DeletableRowProps extends ListRowProps {
+  recordId: string;
+  onPress(): void;
+  onDelete(): void;
+}
+
+/** A row that reveals Delete when swiped left. Screen readers get the same as an accessibility action. */
+export function DeletableRow({
+  recordId,
+  onPress,
+  onDelete,
+  ...rowProps
+}: DeletableRowProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const swipeStateRef = useRef<'closed' | 'moving' | 'open'>('closed');
+
+  // The list recycles rows: an open row must not stay open for another record.
+  useEffect(() => {
+    if (swipeStateRef.current !== 'closed') {
+      swipeStateRef.current = 'closed';
+      swipeableRef.current?.reset();
+    }
+  }, [recordId]);
+
+  function handlePress(): void {
+    if (swipeStateRef.current === 'closed') {
+      onPress();
+    } else if (swipeStateRef.current === 'open') {
+      swipeableRef.current?.close();
+    }
+  }
+
+  function handleDelete(): void {
+    swipeableRef.current?.close();
+    onDelete();
+  }
+
+  function renderDeleteAction(): ReactNode {
+    return (
+      <Touchable aria-hidden tabIndex={-1} onPress={handleDelete} style={styles.action}>
+        <Icon name="trash-can-outline" color="onDanger" />
+        <Text variant="compact" weight="semibold" color="onDanger">
+          {t('common.delete')}
+        </Text>
+      </Touchable>
+    );
+  }
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      overshootRight={false}
+      renderRightActions={renderDeleteAction}
+      onSwipeableOpenStartDrag={() => (swipeStateRef.current = 'moving')}
+      onSwipeableOpen={() => (swipeStateRef.current = 'open')}
+      onSwipeableClose={() => (swipeStateRef.current = 'closed')}
+    >
+      <View style={styles.foreground}>
+        <ListRow
+          {...rowProps}
+          onPress={handlePress}
+          accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
+          onAccessibilityAction={onDelete}
+        />
+      </View>
+    </Swipeable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  foreground: { backgroundColor: colors.surface },
+  action: {
+    width: 80,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    backgroundColor: colors.danger,
+  },
+}));

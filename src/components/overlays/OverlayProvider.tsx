@@ -1,0 +1,28 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ConfirmationProvider } from './ConfirmationProvider';
+import { SheetStackContext } from './sheetStack';
+import { ToastHost } from './ToastHost';
+
+/** Hosts the sheets, confirmations and toasts of `children`. The lock has its own, so it covers those of the app. */
+export function OverlayProvider({ children }: { children: ReactNode }): ReactNode {
+  const sheetStack = useState<string[]>([]);
+  const [sheetIds] = sheetStack;
+  return (
+    <SheetStackContext value={sheetStack}>
+      <BottomSheetModalProvider>
+        <ConfirmationProvider>
+          <View collapsable={false} aria-hidden={sheetIds.length > 0} style={styles.content}>
+            {children}
+          </View>
+        </ConfirmationProvider>
+      </BottomSheetModalProvider>
+      <ToastHost />
+    </SheetStackContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+});

@@ -1,0 +1,46 @@
+import type { Translations } from '../pt-BR';
+
+export const records: Translations['records'] = {
+  kind: 'Record type',
+  repeatSale: 'A sale instead? Repeat a recent one',
+  sales: {
+    name: 'Sale',
+    addTitle: 'New sale',
+    editTitle: 'Edit sale',
+    save: 'Save sale',
+    saved: 'Sale saved',
+    deleteQuestion: 'Delete this sale?',
+    delete: 'Delete sale',
+    deleted: 'Sale deleted',
+  },
+  expenses: {
+    name: 'Expense',
+    addTitle: 'New expense',
+    editTitle: 'Edit expense',
+    save: 'Save expense',
+    saved: 'Expense saved',
+    deleteQuestion: 'Delete this expense?',
+    delete: 'Delete expense',
+    deleted: 'Expense deleted',
+  },
+  refunds: {
+    name: 'Refund',
+    addTitle: 'New refund',
+    editTitle: 'Edit refund',
+    save: 'Save refund',
+    saved: 'Refund saved',
+    deleteQuestion: 'Delete this refund?',
+    delete: 'Delete refund',
+    deleted: 'Refund deleted',
+  },
+  withdrawals: {
+    name: 'Withdrawal',
+    addTitle: 'New withdrawal',
+    editTitle: 'Edit withdrawal',
+    save: 'Save withdrawal',
+    saved: 'Withdrawal saved',
+    deleteQuestion: 'Delete this withdrawal?',
+    delete: 'Delete withdrawal',
+    deleted: 'Withdrawal deleted',
+  },
+};

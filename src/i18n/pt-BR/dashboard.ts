@@ -1,0 +1,21 @@
+export const dashboard = {
+  monthProfit: 'Lucro de {{month}}',
+  provisionalMonthProfit: 'Lucro provisório de {{month}}',
+  monthExpenses: 'Outras despesas do mês: {{amount}}',
+  dayProfit: 'Lucro de hoje',
+  yearProfit: 'Lucro do ano',
+  expenses: 'Despesas: {{amount}}',
+  hideAmounts: 'Esconder valores',
+  showAmounts: 'Mostrar valores',
+  shortcuts: {
+    Import: 'Importar',
+    PriceCalculator: 'Calcular preço',
+    Refunds: 'Devoluções',
+    Reports: 'Relatórios',
+  },
+  chartTitle: 'Lucro por mês',
+  chartUnit: 'em R$',
+  openInsights: 'Ver análises',
+  recentSales: 'Últimas vendas',
+  seeAll: 'Ver todas',
+};

@@ -1,0 +1,48 @@
+export const setup = {
+  welcome: {
+    profit: {
+      title: 'O lucro real de cada venda',
+      detail: 'Já sem custo, taxa, frete e embalagem',
+    },
+    treasury: {
+      title: 'Quanto você pode retirar',
+      detail: 'Sem mexer no dinheiro do estoque',
+    },
+    tax: {
+      title: 'Em dia com a Receita',
+      detail: 'Limite do MEI, DAS e relatórios prontos',
+    },
+    privacy: {
+      title: 'Tudo só no seu celular',
+      detail: 'Sem conta, sem internet, com criptografia',
+    },
+    start: 'Começar',
+    restore: 'Já tenho um backup',
+  },
+  step: '{{stepNumber}} de {{stepCount}}',
+  privacyNote: 'Seus dados ficam só neste celular.',
+  mode: {
+    title: 'Como você trabalha?',
+    message: 'Dá para trocar depois com um toque, sem perder nada.',
+    MEI: {
+      title: 'Sou MEI',
+      description: 'Tenho CNPJ. Quero acompanhar o limite anual, o DAS e a declaração.',
+    },
+    CPF: {
+      title: 'Trabalho por conta própria',
+      description: 'Uso meu CPF. Quero acompanhar a isenção do mês e o livro-caixa.',
+    },
+  },
+  profile: {
+    title: {
+      MEI: 'Conte sobre o seu MEI',
+      CPF: 'Conte sobre o seu trabalho',
+    },
+    message: 'Usamos esses dados no seu limite e nos relatórios.',
+  },
+  biometrics: {
+    title: 'Quer entrar mais rápido?',
+    message: 'Abra o Sobra com a digital ou o rosto. O PIN continua valendo sempre.',
+  },
+  finish: 'Concluir',
+};
