@@ -1,0 +1,15 @@
+import { memo, type ReactNode } from 'react';
+import { OverlayProvider } from '../components/overlays/OverlayProvider';
+import { AlertPresenter } from '../screens/alerts/AlertPresenter';
+import { RootNavigator } from './navigation/RootNavigator';
+import { WriteErrorNotifier } from './WriteErrorNotifier';
+
+export const UnlockedApp = memo(function UnlockedApp(): ReactNode {
+  return (
+    <OverlayProvider>
+      <RootNavigator />
+      <AlertPresenter />
+      <WriteErrorNotifier />
+    </OverlayProvider>
+  );
+});

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+
+// PENDING
+export function PriceCalculatorScreen(): ReactNode {
+  return null;
+}

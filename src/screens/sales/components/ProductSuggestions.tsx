@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../../../components/ui/Chip';
+import { ChipRow } from '../../../components/ui/ChipRow';
+import { buildRepeatSale } from '../../../domain/repeatSale';
+import type { SaleInput } from '../../../domain/sale';
+import { useAppSelector } from '../../../state/hooks';
+import { createSaleMatcher, selectRecentProducts } from '../../../state/selectors/sales';
+
+const MAX_SUGGESTION_COUNT = 8;
+
+export function ProductSuggestions({
+  query,
+  onSelect,
+}: {
+  query: string;
+  onSelect(draft: Partial<SaleInput>): void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const channels = useAppSelector(state => state.channels);
+  const sales = useAppSelector(selectRecentProducts)
+    .filter(createSaleMatcher(query))
+    .slice(0, MAX_SUGGESTION_COUNT);
+  if (sales.length === 0) {
+    return null;
+  }
+  return (
+    <ChipRow>
+      {sales.map(sale => (
+        <Chip
+          key={sale.id}
+          icon="history"
+          label={sale.description}
+          accessibilityLabel={t('sales.form.repeat', { description: sale.description })}
+          onPress={() => onSelect(buildRepeatSale(sale, channels))}
+        />
+      ))}
+    </ChipRow>
+  );
+}

@@ -1,0 +1,70 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMoneyFormat } from '../../../components/hooks/useMoneyFormat';
+import { ACTIVITY_ICONS } from '../../../components/icons';
+import { DeletableRow } from '../../../components/lists/DeletableRow';
+import type { IconName } from '../../../components/ui/Icon';
+import type { Sale } from '../../../domain/records';
+import { useDateFormat } from '../../../i18n/useDateFormat';
+import { useAppSelector } from '../../../state/hooks';
+import { selectSaleRefunds } from '../../../state/selectors/records';
+import { selectToday } from '../../../state/selectors/session';
+import type { Tone } from '../../../theme/colors';
+import { useStackNavigation } from '../../routes';
+import { useDeleteSale } from '../hooks/useDeleteSale';
+
+interface SaleRowProps {
+  sale: Sale;
+  /** What the subtitle starts with. */
+  detail: 'date' | 'quantity';
+}
+
+function classifySale(sale: Sale): {
+  result: 'missingCost' | 'loss' | 'profit';
+  icon: IconName;
+  tone: Tone;
+} {
+  if (sale.unitCost === null) {
+    return { result: 'missingCost', icon: 'help', tone: 'amber' };
+  }
+  return sale.netProfit < 0
+    ? { result: 'loss', icon: 'trending-down', tone: 'red' }
+    : { result: 'profit', icon: ACTIVITY_ICONS[sale.activity], tone: 'green' };
+}
+
+export const SaleRow = memo(function SaleRow({ sale, detail }: SaleRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatShortDay } = useDateFormat();
+  const formatMoney = useMoneyFormat();
+  const navigation = useStackNavigation();
+  const confirmDeletion = useDeleteSale();
+  const today = useAppSelector(selectToday);
+  const channelName = useAppSelector(
+    state => state.channels.find(({ id }) => id === sale.channelId)?.name,
+  );
+  const hasRefund = useAppSelector(state => selectSaleRefunds(state, sale.id).length > 0);
+
+  const { result, icon, tone } = classifySale(sale);
+  const details = [
+    detail === 'date'
+      ? formatShortDay(sale.date, today)
+      : t('sales.units', { count: sale.quantity }),
+    channelName,
+    hasRefund && t('sales.refunded'),
+  ];
+
+  return (
+    <DeletableRow
+      recordId={sale.id}
+      icon={icon}
+      tone={tone}
+      title={sale.description || t('sales.untitled')}
+      subtitle={details.filter(Boolean).join(' · ')}
+      value={formatMoney(sale.grossValue)}
+      valueCaption={t(`sales.result.${result}`, { amount: formatMoney(Math.abs(sale.netProfit)) })}
+      valueCaptionColor={tone}
+      onPress={() => navigation.navigate('RecordForm', { kind: 'sales', recordId: sale.id })}
+      onDelete={() => confirmDeletion(sale)}
+    />
+  );
+});

@@ -1,0 +1,27 @@
+import { getChannelFee } from '../../../domain/channel';
+import type { SaleInput } from '../../../domain/sale';
+import { useAppSelector } from '../../../state/hooks';
+import { selectProfile } from '../../../state/selectors/profile';
+import { selectRecentSales } from '../../../state/selectors/sales';
+import { selectToday } from '../../../state/selectors/session';
+import { toSaleFormValues, type SaleFormValues } from '../saleForm';
+
+/** Returns the values of a new sale: the last sale's choices, overridden by `draft`. */
+export function useSaleDefaults(draft: Partial<SaleInput> | undefined): SaleFormValues {
+  const today = useAppSelector(selectToday);
+  const { activities, mode } = useAppSelector(selectProfile);
+  const [lastSale] = useAppSelector(selectRecentSales);
+  const channel = useAppSelector(state =>
+    state.channels.find(({ id }) => id === lastSale?.channelId),
+  );
+
+  return toSaleFormValues({
+    date: today,
+    activity: lastSale?.activity ?? activities[0] ?? 'resale',
+    hasInvoice: lastSale?.hasInvoice,
+    payerType: mode === 'CPF' ? lastSale?.payerType : undefined,
+    channelId: channel?.id,
+    ...(channel && getChannelFee(channel, 0)),
+    ...draft,
+  });
+}

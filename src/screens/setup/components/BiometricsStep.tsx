@@ -1,0 +1,36 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAsyncAction } from '../../../components/hooks/useAsyncAction';
+import { ScrollBody } from '../../../components/layout/ScrollBody';
+import { ListCard } from '../../../components/lists/ListCard';
+import { Button } from '../../../components/ui/Button';
+import { IconMessage } from '../../../components/ui/IconMessage';
+import { BiometricsRow } from '../../lock/components/BiometricsRow';
+
+export function BiometricsStep({
+  onFinish,
+}: {
+  onFinish(biometricEnabled: boolean): Promise<unknown>;
+}): ReactNode {
+  const { t } = useTranslation();
+  const [isEnabled, setIsEnabled] = useState(false);
+  const [handleFinish, isFinishing] = useAsyncAction(() => onFinish(isEnabled));
+
+  return (
+    <ScrollBody
+      isCentered
+      footer={<Button label={t('setup.finish')} isLoading={isFinishing} onPress={handleFinish} />}
+    >
+      <IconMessage
+        size="hero"
+        icon="fingerprint"
+        tone="green"
+        title={t('setup.biometrics.title')}
+        message={t('setup.biometrics.message')}
+      />
+      <ListCard>
+        <BiometricsRow isEnabled={isEnabled} onChange={setIsEnabled} />
+      </ListCard>
+    </ScrollBody>
+  );
+}
