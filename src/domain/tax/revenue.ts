@@ -1,7 +1,7 @@
 import { listRecords } from '../collection';
 import { getLastDate, type IsoDate, type Month } from '../dates';
 import { sumBy, type Cents } from '../money';
-import { ACTIVITIES, type PriorRevenue, type Sale } from '../records';
+import { ACTIVITIES, type PriorRevenue, type Refund, type Sale } from '../records';
 import type { StoredData } from '../storedData';
 
 /** Revenue by activity and invoice status. Refunds can take a figure below zero. */
@@ -33,10 +33,11 @@ export function sumBreakdown(breakdown: RevenueBreakdown): Cents {
   );
 }
 
-/** Sums the revenue of `months`. With `openingDate` undefined, all of it is declared. */
-export function computeMeiRevenue(
-  sources: RevenueSources,
-  months: readonly Month[],
+/** With `openingDate` undefined, all revenue is declared. */
+export function sumMeiRevenue(
+  sales: readonly Sale[],
+  refunds: readonly Refund[],
+  priorRevenue: readonly PriorRevenue[],
   openingDate: IsoDate | undefined,
 ): MeiRevenue {
   const declared = createEmptyBreakdown();
@@ -50,9 +51,9 @@ export function computeMeiRevenue(
     }
   }
 
-  listRecords(sources.sales, months).forEach(sale => addRevenue(sale, sale.grossValue));
-  listRecords(sources.refunds, months).forEach(refund => addRevenue(refund, -refund.amount));
-  for (const { id, revenue } of months.flatMap(month => sources.priorRevenue[month] ?? [])) {
+  sales.forEach(sale => addRevenue(sale, sale.grossValue));
+  refunds.forEach(refund => addRevenue(refund, -refund.amount));
+  for (const { id, revenue } of priorRevenue) {
     // A monthly total is dated on the month's last day, so the opening month's total is declared.
     const date = getLastDate(id);
     for (const activity of ACTIVITIES) {
@@ -61,4 +62,18 @@ export function computeMeiRevenue(
     }
   }
   return { declared, beforeOpening, total: sumBreakdown(declared) + beforeOpening };
+}
+
+/** Sums the revenue of `months`. */
+export function computeMeiRevenue(
+  sources: RevenueSources,
+  months: readonly Month[],
+  openingDate: IsoDate | undefined,
+): MeiRevenue {
+  return sumMeiRevenue(
+    listRecords(sources.sales, months),
+    listRecords(sources.refunds, months),
+    months.flatMap(month => sources.priorRevenue[month] ?? []),
+    openingDate,
+  );
 }

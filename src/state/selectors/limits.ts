@@ -1,0 +1,61 @@
+// Revenue and income are memoized on the identity of a month's partitions, so a save recomputes one month.
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { getMonthRecords } from '../../domain/collection';
+import { getYear, listYearMonths, type IsoDate, type Month } from '../../domain/dates';
+import type { Cents } from '../../domain/money';
+import type { PriorRevenue, Refund, Sale } from '../../domain/records';
+import { getAnnualCeiling, prorateCeiling } from '../../domain/tax/ceiling';
+import { computeCeilingStatus, type CeilingStatus } from '../../domain/tax/ceilingStatus';
+import {
+  computeIncome,
+  computeIncomeStatus,
+  type IncomeStatus,
+} from '../../domain/tax/incomeStatus';
+import { sumMeiRevenue, type MeiRevenue } from '../../domain/tax/revenue';
+import type { RootState } from '../rootReducer';
+import { selectProfile } from './profile';
+
+const getMonthRevenue = weakMapMemoize(
+  (
+    sales: readonly Sale[],
+    refunds: readonly Refund[],
+    priorRevenue: PriorRevenue | undefined,
+    openingDate: IsoDate,
+  ) => sumMeiRevenue(sales, refunds, priorRevenue ? [priorRevenue] : [], openingDate),
+);
+
+const getCeilingStatus = weakMapMemoize(
+  (year: number, limit: Cents, ...monthRevenues: MeiRevenue[]) =>
+    computeCeilingStatus(year, limit, monthRevenues),
+);
+
+/** Returns null without an opening date and for a `year` before it. The reference is stable until a figure's input changes. */
+export function selectCeilingStatus(state: RootState, year: number): CeilingStatus | null {
+  const profile = selectProfile(state);
+  const { openingDate } = profile;
+  if (!openingDate || year < getYear(openingDate)) {
+    return null;
+  }
+  const monthRevenues = listYearMonths(year).map(month =>
+    getMonthRevenue(
+      getMonthRecords(state.sales, month),
+      getMonthRecords(state.refunds, month),
+      state.priorRevenue[month],
+      openingDate,
+    ),
+  );
+  const limit = prorateCeiling(getAnnualCeiling(profile, year), openingDate, year);
+  return getCeilingStatus(year, limit, ...monthRevenues);
+}
+
+const getMonthIncome = weakMapMemoize(computeIncome);
+const getIncomeStatus = weakMapMemoize(computeIncomeStatus);
+
+/** The reference is stable until the records of `month` or the owner's limit change. */
+export function selectIncomeStatus(state: RootState, month: Month): IncomeStatus {
+  const income = getMonthIncome(
+    getMonthRecords(state.sales, month),
+    getMonthRecords(state.refunds, month),
+  );
+  return getIncomeStatus(income, month, selectProfile(state).monthlyExemption);
+}
