@@ -1,7 +1,11 @@
 import type { Bytes, FileSystem } from '../../platform/types';
 import type { Cipher } from '../crypto/cipher';
 import { generateId } from '../ids';
-import { getAttachmentDirectory, resolveAttachmentPath } from './attachmentDirectory';
+import {
+  getAttachmentDirectory,
+  removeAttachments,
+  resolveAttachmentPath,
+} from './attachmentDirectory';
 
 export const MAX_ATTACHMENT_BYTES = 10 * 1024 * 1024;
 
@@ -13,10 +17,16 @@ export async function writeAttachment(
 ): Promise<string> {
   const attachmentPath = generateId();
   await fileSystem.createDirectory(getAttachmentDirectory(fileSystem));
-  await fileSystem.writeBytes(
-    resolveAttachmentPath(fileSystem, attachmentPath),
-    await cipher.encrypt(content, attachmentPath),
-  );
+  try {
+    await fileSystem.writeBytes(
+      resolveAttachmentPath(fileSystem, attachmentPath),
+      await cipher.encrypt(content, attachmentPath),
+    );
+  } catch (error) {
+    // A full disk leaves a partial file.
+    await removeAttachments(fileSystem, [attachmentPath]);
+    throw error;
+  }
   return attachmentPath;
 }
 
