@@ -10,7 +10,8 @@ interface Persistence {
   config: PersistConfig<RootState> & { deserialize: false };
   /** Resolves whether the staged data is stored. A failure schedules a retry. */
   commit(): Promise<boolean>;
-  cancelRetry(): void;
+  /** Cancels the scheduled retry, and any that a write in flight would schedule. */
+  stopRetrying(): void;
 }
 
 /** Connects redux-persist to `database`, and reports the outcome of every write to `onSettled`. */
@@ -19,8 +20,10 @@ export function createPersistence(
   onSettled: (isStored: boolean) => void,
 ): Persistence {
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let isStopped = false;
 
-  function cancelRetry(): void {
+  function stopRetrying(): void {
+    isStopped = true;
     clearTimeout(retryTimer);
   }
 
@@ -29,8 +32,8 @@ export function createPersistence(
       () => true,
       () => false,
     );
-    cancelRetry();
-    if (!isStored) {
+    clearTimeout(retryTimer);
+    if (!isStored && !isStopped) {
       retryTimer = setTimeout(commitStagedData, RETRY_INTERVAL_MS);
     }
     onSettled(isStored);
@@ -61,6 +64,6 @@ export function createPersistence(
       timeout: 0,
     },
     commit: commitStagedData,
-    cancelRetry,
+    stopRetrying,
   };
 }

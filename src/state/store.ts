@@ -9,6 +9,7 @@ import { persistReducer, persistStore, type Persistor } from 'redux-persist';
 import { toIsoDate } from '../domain/dates';
 import type { PlatformServices } from '../platform/types';
 import type { Database } from '../services/storage/database';
+import { trackFirstChange } from './listeners/trackFirstChange';
 import { createPersistence } from './persistence';
 import { rootReducer, type RootState } from './rootReducer';
 import { todayChanged, writeSettled } from './slices/session';
@@ -63,12 +64,13 @@ export async function createAppStore(
   });
   persistor.flush();
   store.dispatch(todayChanged(toIsoDate(services.clock.getNow())));
+  trackFirstChange(store);
 
   return {
     ...(store as Omit<AppStore, 'dispose'>),
     dispose() {
       persistor.pause();
-      persistence.cancelRetry();
+      persistence.stopRetrying();
     },
   };
 }

@@ -1,5 +1,5 @@
 import type { StoredData } from '../../domain/storedData';
-import type { PlatformServices } from '../../platform/types';
+import type { Bytes, PlatformServices } from '../../platform/types';
 import { createCipher, KEY_BYTE_COUNT, type Cipher } from '../crypto/cipher';
 import { verifyCipher } from '../crypto/verifyCipher';
 import { joinPartitions } from './partitions';
@@ -17,6 +17,11 @@ export interface Database {
   cipher: Cipher;
 }
 
+interface ReplaceableDatabase {
+  engine: Pick<StorageEngine, 'replace'>;
+  cipher: Cipher;
+}
+
 async function loadCipher({ keyStorage, crypto }: StorageServices): Promise<Cipher> {
   const key = await keyStorage.readKey();
   if (key === null) {
@@ -25,11 +30,18 @@ async function loadCipher({ keyStorage, crypto }: StorageServices): Promise<Ciph
   return createCipher(crypto, crypto.decodeBase64(key));
 }
 
-async function generateCipher(services: StorageServices): Promise<Cipher> {
-  const { keyStorage, crypto } = services;
+async function generateKey({ crypto }: StorageServices): Promise<Bytes> {
   await verifyCipher(crypto);
-  await keyStorage.writeKey(crypto.encodeBase64(crypto.getRandomBytes(KEY_BYTE_COUNT)));
-  return loadCipher(services);
+  return crypto.getRandomBytes(KEY_BYTE_COUNT);
+}
+
+/** Reads the key back, because rows written under a key that was not stored are lost. */
+async function storeKey({ keyStorage, crypto }: StorageServices, keyBytes: Bytes): Promise<void> {
+  const key = crypto.encodeBase64(keyBytes);
+  await keyStorage.writeKey(key);
+  if ((await keyStorage.readKey()) !== key) {
+    throw new Error('keyStorage did not return the data key that was written');
+  }
 }
 
 function createEmptyDatabase(services: StorageServices, cipher: Cipher): Database {
@@ -45,7 +57,9 @@ export async function openDatabase(services: StorageServices): Promise<Database>
   const storedKeys = await services.keyValueStorage.getAllKeys();
   if (storedKeys.length === 0) {
     // The rows decide whether this is a first run, because the iOS Keychain keeps a key across reinstalls.
-    return createEmptyDatabase(services, await generateCipher(services));
+    const keyBytes = await generateKey(services);
+    await storeKey(services, keyBytes);
+    return createEmptyDatabase(services, await createCipher(services.crypto, keyBytes));
   }
 
   const cipher = await loadCipher(services);
@@ -57,12 +71,27 @@ export async function openDatabase(services: StorageServices): Promise<Database>
 }
 
 /**
- * Returns a database on which `engine.replace` overwrites unreadable data. It generates a key when the stored one
- * cannot be read, so call it only after the owner has confirmed the replacement.
+ * Returns a database on which `engine.replace` overwrites unreadable data. When the stored key cannot be read, it uses
+ * a new one. The read failure may be temporary, so the stored key stays in place until `engine.replace` runs.
  */
-export async function openReplacementDatabase(services: StorageServices): Promise<Database> {
-  return createEmptyDatabase(
-    services,
-    await loadCipher(services).catch(() => generateCipher(services)),
-  );
+export async function openReplacementDatabase(
+  services: StorageServices,
+): Promise<ReplaceableDatabase> {
+  const storedCipher = await loadCipher(services).catch(() => null);
+  if (storedCipher) {
+    return createEmptyDatabase(services, storedCipher);
+  }
+
+  const keyBytes = await generateKey(services);
+  const cipher = await createCipher(services.crypto, keyBytes);
+  const { engine } = createEmptyDatabase(services, cipher);
+  return {
+    cipher,
+    engine: {
+      async replace(data) {
+        await storeKey(services, keyBytes);
+        await engine.replace(data);
+      },
+    },
+  };
 }

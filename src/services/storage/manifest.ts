@@ -1,18 +1,20 @@
-import { decodeUtf8, encodeUtf8 } from '../utf8';
+import { decodeJson, encodeJson } from './json';
 import type { Row, SecureStore } from './secureStore';
+import { concatBytes } from '../bytes';
 
 const STORAGE_FORMAT_VERSION = 1;
 export const MANIFEST_KEY = 'manifest';
 
 /** A tuple, because every commit rewrites the location of every partition. */
-export type PartitionLocation = [commitId: string, rowCount: number];
+type PartitionLocation = [commitId: string, rowCount: number];
 
 /** The location of each live partition, by partition name. */
 export type PartitionIndex = Record<string, PartitionLocation>;
 
-interface Manifest {
-  formatVersion: number;
+export interface Manifest {
   partitions: PartitionIndex;
+  /** The values of the partitions that have no rows of their own. */
+  inlineValues: Record<string, unknown>;
 }
 
 export class UnsupportedStorageVersionError extends Error {
@@ -35,16 +37,18 @@ export function listRowKeys(
   );
 }
 
-export function buildManifestRow(partitions: PartitionIndex): Row {
-  const manifest: Manifest = { formatVersion: STORAGE_FORMAT_VERSION, partitions };
-  return { key: MANIFEST_KEY, plaintext: encodeUtf8(JSON.stringify(manifest)) };
+export function buildManifestRow(manifest: Manifest): Row {
+  return {
+    key: MANIFEST_KEY,
+    plaintext: encodeJson({ formatVersion: STORAGE_FORMAT_VERSION, ...manifest }),
+  };
 }
 
-export async function readPartitionIndex(secureStore: SecureStore): Promise<PartitionIndex> {
-  const plaintexts = await secureStore.readRows([MANIFEST_KEY]);
-  const manifest: Manifest = JSON.parse(plaintexts.map(decodeUtf8).join(''));
+export async function readManifest(secureStore: SecureStore): Promise<Manifest> {
+  const plaintext = concatBytes(await secureStore.readRows([MANIFEST_KEY]));
+  const manifest = decodeJson(plaintext) as Manifest & { formatVersion: number };
   if (manifest.formatVersion !== STORAGE_FORMAT_VERSION) {
     throw new UnsupportedStorageVersionError(manifest.formatVersion);
   }
-  return manifest.partitions;
+  return manifest;
 }

@@ -3,7 +3,7 @@ import { RECORD_KINDS, type RecordKind, type StoredData } from '../../domain/sto
 /** Values by partition name: `sales/2026-10` for a month of records, the field name for any other field. */
 export type Partitions = Map<string, unknown>;
 
-function isRecordKind(field: string): field is RecordKind {
+export function isRecordKind(field: string): field is RecordKind {
   return RECORD_KINDS.some(kind => kind === field);
 }
 

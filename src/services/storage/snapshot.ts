@@ -1,15 +1,19 @@
 import { concatBytes, splitBytes } from '../bytes';
-import { decodeUtf8, encodeUtf8 } from '../utf8';
+import { decodeJson, encodeJson } from './json';
 import {
   buildManifestRow,
   buildRowKey,
   listRowKeys,
   MANIFEST_KEY,
-  readPartitionIndex,
+  readManifest,
+  type Manifest,
   type PartitionIndex,
 } from './manifest';
 import type { Partitions } from './partitions';
 import { MAX_ROW_PLAINTEXT_BYTES, type Row, type SecureStore } from './secureStore';
+
+/** Stored inside the manifest, because it changes together with a record and would add a row to that commit. */
+const INLINE_PARTITION_NAME = 'backupStatus';
 
 /** One committed state of the storage: each partition's value and the rows that hold it. */
 export interface Snapshot {
@@ -24,13 +28,20 @@ function listLiveRowKeys(index: PartitionIndex): string[] {
 }
 
 export async function readSnapshot(secureStore: SecureStore): Promise<Snapshot> {
-  const index = await readPartitionIndex(secureStore);
+  const { partitions: index, inlineValues } = await readManifest(secureStore);
   const plaintexts = await secureStore.readRows(listLiveRowKeys(index));
-  const partitions: Partitions = new Map();
+  const partitions: Partitions = new Map(Object.entries(inlineValues));
   for (const [name, [, rowCount]] of Object.entries(index)) {
-    partitions.set(name, JSON.parse(decodeUtf8(concatBytes(plaintexts.splice(0, rowCount)))));
+    partitions.set(name, decodeJson(concatBytes(plaintexts.splice(0, rowCount))));
   }
   return { partitions, index };
+}
+
+function hasChanges(previous: Partitions, next: Partitions): boolean {
+  return (
+    previous.size !== next.size ||
+    Array.from(next.keys()).some(name => previous.get(name) !== next.get(name))
+  );
 }
 
 /**
@@ -43,25 +54,31 @@ export async function writeSnapshot(
   partitions: Partitions,
   commitId: string,
 ): Promise<Snapshot> {
+  if (!hasChanges(previous.partitions, partitions)) {
+    return previous;
+  }
+
   const index: PartitionIndex = {};
+  const inlineValues: Manifest['inlineValues'] = {};
   const rows: Row[] = [];
   partitions.forEach((value, name) => {
+    if (name === INLINE_PARTITION_NAME) {
+      inlineValues[name] = value;
+      return;
+    }
     const previousLocation = previous.index[name];
     if (previousLocation && previous.partitions.get(name) === value) {
       index[name] = previousLocation;
       return;
     }
-    const chunks = splitBytes(encodeUtf8(JSON.stringify(value)), MAX_ROW_PLAINTEXT_BYTES);
+    const chunks = splitBytes(encodeJson(value), MAX_ROW_PLAINTEXT_BYTES);
     index[name] = [commitId, chunks.length];
     chunks.forEach((plaintext, rowIndex) =>
       rows.push({ key: buildRowKey(name, commitId, rowIndex), plaintext }),
     );
   });
 
-  if (rows.length === 0 && partitions.size === previous.partitions.size) {
-    return previous;
-  }
-  await secureStore.writeRows([...rows, buildManifestRow(index)]);
+  await secureStore.writeRows([...rows, buildManifestRow({ partitions: index, inlineValues })]);
   return { partitions, index };
 }
 

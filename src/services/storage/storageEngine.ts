@@ -12,9 +12,9 @@ export interface StorageEngine {
   stage(data: StoredData): void;
   /** Resolves once the latest staged data is stored. After a rejection the data stays staged. */
   commit(): Promise<void>;
-  /** Stores `data` in place of everything. On success the engine ignores later commits, and the app must restart. */
+  /** Stores `data` in place of everything. On success the engine rejects later writes, and the app must restart. */
   replace(data: StoredData): Promise<void>;
-  /** Removes every row. On success the engine ignores later commits, and the app must restart. */
+  /** Removes every row. On success the engine rejects later writes, and the app must restart. */
   erase(): Promise<void>;
 }
 
@@ -34,6 +34,9 @@ export function createStorageEngine(
   }
 
   async function writeData(data: StoredData): Promise<void> {
+    if (isClosed) {
+      throw new Error('the storage engine accepts no write after replace or erase');
+    }
     const previous = snapshot;
     snapshot = await writeSnapshot(
       secureStore,
@@ -47,6 +50,11 @@ export function createStorageEngine(
     }
   }
 
+  function closeEngine(): void {
+    isClosed = true;
+    stagedData = null;
+  }
+
   return {
     stage(data) {
       stagedData = data;
@@ -55,7 +63,7 @@ export function createStorageEngine(
     commit: () =>
       enqueueOperation(async () => {
         const data = stagedData;
-        if (isClosed || !data) {
+        if (!data) {
           return;
         }
         await writeData(data);
@@ -67,13 +75,13 @@ export function createStorageEngine(
     replace: data =>
       enqueueOperation(async () => {
         await writeData(data);
-        isClosed = true;
+        closeEngine();
       }),
 
     erase: () =>
       enqueueOperation(async () => {
         await secureStore.clearRows();
-        isClosed = true;
+        closeEngine();
       }),
   };
 }

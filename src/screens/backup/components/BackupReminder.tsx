@@ -1,6 +1,25 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../components/ui/Notice';
+import { useAppSelector } from '../../../state/hooks';
+import { selectIsBackupDue } from '../../../state/selectors/backup';
+import { useStackNavigation } from '../../routes';
 
-// PENDING
 export function BackupReminder(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const isDue = useAppSelector(selectIsBackupDue);
+
+  if (!isDue) {
+    return null;
+  }
+  return (
+    <Notice
+      tone="amber"
+      icon="shield-alert-outline"
+      title={t('backup.reminder.title')}
+      message={t('backup.reminder.message')}
+      onPress={() => navigation.navigate('Backup')}
+    />
+  );
 }
