@@ -101,7 +101,8 @@ export const withdrawalSchema = z.object({
 /** A paid DAS month. The due date and the status are derived, never stored. */
 export const dasPaymentSchema = z.object({
   id: month,
-  amount: positiveCents,
+  /** Absent when setup marked a month whose amount is unknown or estimated. */
+  amount: positiveCents.optional(),
   /** Absent for a month that setup marked as paid. */
   paidOn: date.optional(),
   /** The `fees` expense recorded with the payment. The owner may have deleted it since. */
@@ -129,6 +130,10 @@ export const channelSchema = z.object({
   name: z.string().min(1),
   feeBasisPoints: z.int().min(0).max(FULL_BASIS_POINTS),
   fixedFee: cents,
+  /** The owner stated that the channel charges nothing. Without it, zero fees mean "not entered". */
+  isFeeFree: z.boolean().optional(),
+  /** A deleted channel is kept so that its past sales keep their channel name. */
+  isDeleted: z.boolean().optional(),
 });
 
 export const preferencesSchema = z.object({

@@ -26,6 +26,8 @@ export interface RecordFormParams {
   category?: ExpenseCategory;
   /** The sale to which a new refund is linked. */
   saleId?: string;
+  /** Set by the sale picker when it returns to a refund form. */
+  pickedSaleId?: string;
 }
 
 export type StackRoutes = {
@@ -33,16 +35,18 @@ export type StackRoutes = {
   RecordForm: RecordFormParams;
   ExpenseEntries: { category: ExpenseCategory | null; date: IsoDate };
   Refunds: undefined;
+  SalePicker: { refundId?: string; saleId?: string };
   Reports: undefined;
   Import: undefined;
   MissingCosts: undefined;
   PriceCalculator: undefined;
   Insights: { month: Month };
-  Export: undefined;
+  Export: { unit: 'month' | 'year'; month: Month } | undefined;
   Settings: undefined;
   Profile: undefined;
   Limits: undefined;
   Channels: undefined;
+  ChannelForm: { channelId: string } | undefined;
   ChangePin: undefined;
   Backup: undefined;
   Restore: undefined;

@@ -4,6 +4,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { BackupScreen } from '../../screens/backup/BackupScreen';
 import { RestoreScreen } from '../../screens/backup/RestoreScreen';
+import { ChannelFormScreen } from '../../screens/channels/ChannelFormScreen';
 import { ChannelsScreen } from '../../screens/channels/ChannelsScreen';
 import { DasGuideScreen } from '../../screens/das/DasGuideScreen';
 import { EraseScreen } from '../../screens/erase/EraseScreen';
@@ -21,6 +22,7 @@ import { PriceCalculatorScreen } from '../../screens/pricing/PriceCalculatorScre
 import { ProfileScreen } from '../../screens/profile/ProfileScreen';
 import { RecordFormScreen } from '../../screens/records/RecordFormScreen';
 import { RefundsScreen } from '../../screens/refunds/RefundsScreen';
+import { SalePickerScreen } from '../../screens/refunds/SalePickerScreen';
 import { ReportsScreen } from '../../screens/reports/ReportsScreen';
 import type { StackRoutes } from '../../screens/routes';
 import { AboutScreen } from '../../screens/settings/AboutScreen';
@@ -55,6 +57,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="RecordForm" component={RecordFormScreen} />
         <Stack.Screen name="ExpenseEntries" component={ExpenseEntriesScreen} />
         <Stack.Screen name="Refunds" component={RefundsScreen} />
+        <Stack.Screen name="SalePicker" component={SalePickerScreen} />
         <Stack.Screen name="Reports" component={ReportsScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="MissingCosts" component={MissingCostsScreen} />
@@ -65,6 +68,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="Profile" component={ProfileScreen} />
         <Stack.Screen name="Limits" component={LimitsScreen} />
         <Stack.Screen name="Channels" component={ChannelsScreen} />
+        <Stack.Screen name="ChannelForm" component={ChannelFormScreen} />
         <Stack.Screen name="ChangePin" component={ChangePinScreen} />
         <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="Restore" component={RestoreScreen} />

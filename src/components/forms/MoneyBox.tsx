@@ -19,7 +19,7 @@ export function MoneyBox({ value, error, onChange, ...props }: MoneyBoxProps): R
   const formattedText = value === null ? '' : formatCents(value);
 
   function handleChangeText(text: string): void {
-    const result = parseMoneyInput(text, [formattedText, lastRawTextRef.current]);
+    const result = parseMoneyInput(text, formattedText, lastRawTextRef.current);
     lastRawTextRef.current = text;
     if ('error' in result) {
       setInputError(t(`errors.${result.error}`, { maximum: formatMoney(MAX_CENTS) }));

@@ -9,28 +9,34 @@ function isOneCharacterLonger(longerText: string, shorterText: string): boolean 
   );
 }
 
+function readDigits(text: string): number {
+  return Number(text.replace(/\D/g, ''));
+}
+
 function parseKeystroke(text: string, isDeletion: boolean): MoneyInputResult {
-  const digits = text.replace(/\D/g, '');
-  const magnitude = Number(digits);
+  const magnitude = readDigits(text);
   if (magnitude > MAX_CENTS) {
     return { error: 'amountTooLarge' };
   }
   if (magnitude === 0) {
-    return { cents: isDeletion || digits === '' ? null : 0 };
+    return { cents: isDeletion || !text.includes('0') ? null : 0 };
   }
   return { cents: magnitude };
 }
 
 /**
  * Interprets the new `text` of a money field. A keystroke fills from the cents, as on a card terminal, and keeps
- * the sign of an imported negative amount; any other change is a paste. `previousTexts` holds the formatted value
- * first and then the last raw text, which the native input still shows when typing outruns rendering.
+ * the sign of an imported negative amount; any other change is a paste. When typing outruns rendering, the native
+ * input still shows `lastRawText` instead of `formattedText`.
  */
 export function parseMoneyInput(
   text: string,
-  previousTexts: readonly [string, ...string[]],
+  formattedText: string,
+  lastRawText = formattedText,
 ): MoneyInputResult {
-  const [formattedText] = previousTexts;
+  const previousTexts = [formattedText, lastRawText].filter(
+    previous => readDigits(previous) === readDigits(formattedText),
+  );
   const isDeletion = previousTexts.some(previous => isOneCharacterLonger(previous, text));
   const isInsertion = previousTexts.some(previous => isOneCharacterLonger(text, previous));
 

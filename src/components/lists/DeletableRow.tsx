@@ -10,6 +10,8 @@ import { ListRow, type ListRowProps } from './ListRow';
 
 interface DeletableRowProps extends ListRowProps {
   recordId: string;
+  /** Controls below the row, which slide with it. */
+  children?: ReactNode;
   onPress(): void;
   onDelete(): void;
 }
@@ -17,6 +19,7 @@ interface DeletableRowProps extends ListRowProps {
 /** A row that reveals Delete when swiped left. Screen readers get the same as an accessibility action. */
 export function DeletableRow({
   recordId,
+  children,
   onPress,
   onDelete,
   ...rowProps
@@ -74,6 +77,7 @@ export function DeletableRow({
           accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
           onAccessibilityAction={onDelete}
         />
+        {children}
       </View>
     </Swipeable>
   );

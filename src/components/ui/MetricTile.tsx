@@ -16,9 +16,17 @@ interface MetricTileProps {
   /** Cents, or a figure that is already formatted. */
   value: Cents | string;
   caption?: string;
+  children?: ReactNode;
 }
 
-export function MetricTile({ icon, tone, label, value, caption }: MetricTileProps): ReactNode {
+export function MetricTile({
+  icon,
+  tone,
+  label,
+  value,
+  caption,
+  children,
+}: MetricTileProps): ReactNode {
   return (
     <Card style={styles.tile}>
       <View accessible role="summary" style={styles.content}>
@@ -38,6 +46,7 @@ export function MetricTile({ icon, tone, label, value, caption }: MetricTileProp
             {caption}
           </Text>
         )}
+        {children}
       </View>
     </Card>
   );

@@ -18,7 +18,7 @@ export function Touchable({ style, disabled, onPress, ...props }: TouchableProps
     <Pressable
       role="button"
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...props}
     />
