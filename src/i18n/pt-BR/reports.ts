@@ -1,1 +1,24 @@
-export const reports = {};
+export const reports = {
+  title: 'Relatórios',
+  units: {
+    month: 'Mensal',
+    year: 'Anual',
+  },
+  preview: 'Prévia do relatório',
+  share: 'Enviar PDF',
+  print: 'Abrir PDF para imprimir',
+  generating: 'Gerando o PDF…',
+  saved: 'PDF salvo',
+  missingTaxId: '**Informe seu {{name}}**',
+  noViewer: {
+    title: 'Nenhum app abre PDF neste celular',
+    message: 'Envie ou salve o PDF para imprimir em outro aparelho.',
+  },
+  failure: {
+    generate: 'Não foi possível gerar o PDF',
+    save: 'Não foi possível salvar o PDF',
+    share: 'Não foi possível enviar o PDF',
+    print: 'Não foi possível abrir o PDF',
+    message: 'Seus registros não mudaram. Veja se há espaço livre no celular e tente de novo.',
+  },
+};

@@ -1,0 +1,61 @@
+import { listRecordMonths } from '../collection';
+import {
+  getMonth,
+  getMonthNumber,
+  getYear,
+  listYearMonths,
+  type IsoDate,
+  type Month,
+} from '../dates';
+import type { Profile } from '../records';
+import type { StoredData } from '../storedData';
+
+export const REPORT_UNITS = ['month', 'year'] as const;
+
+export type ReportPeriod = { unit: 'month'; month: Month } | { unit: 'year'; year: number };
+
+/** Everything that a report reads. Withdrawals are in no report. */
+export interface ReportSources extends Pick<
+  StoredData,
+  'sales' | 'refunds' | 'expenses' | 'priorRevenue' | 'dasPayments'
+> {
+  profile: Profile;
+  today: IsoDate;
+}
+
+/** The declarations of a year are filed from January to May of the next one. */
+const LAST_FILING_MONTH_NUMBER = 5;
+
+export function listPeriodMonths(period: ReportPeriod): Month[] {
+  return period.unit === 'month' ? [period.month] : listYearMonths(period.year);
+}
+
+export function isPeriodInProgress(period: ReportPeriod, today: IsoDate): boolean {
+  return listPeriodMonths(period).includes(getMonth(today));
+}
+
+function listDataMonths(sources: ReportSources): Month[] {
+  const { profile, sales, refunds, expenses, priorRevenue } = sources;
+  const recordMonths = [sales, refunds, expenses].flatMap(listRecordMonths);
+  return profile.mode === 'MEI' ? [...recordMonths, ...Object.keys(priorRevenue)] : recordMonths;
+}
+
+/** Returns the earliest month with data. An MEI declares from its opening month, even without revenue. */
+export function getFirstReportMonth(sources: ReportSources): Month {
+  const { mode, openingDate } = sources.profile;
+  const openingMonths = mode === 'MEI' && openingDate ? [getMonth(openingDate)] : [];
+  return [...listDataMonths(sources), ...openingMonths].reduce(
+    (firstMonth, month) => (month < firstMonth ? month : firstMonth),
+    getMonth(sources.today),
+  );
+}
+
+/** Returns the previous year during the filing season if that year has data, and otherwise the current year. */
+export function getInitialReportYear(sources: ReportSources): number {
+  const currentYear = getYear(sources.today);
+  const isFilingSeason = getMonthNumber(sources.today) <= LAST_FILING_MONTH_NUMBER;
+  const hasPreviousYearData = listDataMonths(sources).some(
+    month => getYear(month) === currentYear - 1,
+  );
+  return isFilingSeason && hasPreviousYearData ? currentYear - 1 : currentYear;
+}

@@ -1,0 +1,26 @@
+import type { IsoDate } from '../src/domain/dates';
+import type { ReportSources } from '../src/domain/reports/period';
+import { createEmptyBreakdown, type RevenueBreakdown } from '../src/domain/tax/revenue';
+import { buildStoredData, type DataOverrides } from './builders';
+import { TEST_TODAY } from './fakes/services';
+
+export const OCTOBER = { unit: 'month', month: '2026-10' } as const;
+export const YEAR_2026 = { unit: 'year', year: 2026 } as const;
+
+export function buildReportSources(data: DataOverrides = {}, today: IsoDate = TEST_TODAY) {
+  return { ...buildStoredData(data), today } as ReportSources;
+}
+
+/** Returns a `priorRevenue` map with one entry. */
+export function buildPriorRevenue(month: string, revenue: Partial<RevenueBreakdown>) {
+  return { [month]: { id: month, revenue: { ...createEmptyBreakdown(), ...revenue } } };
+}
+
+/** Returns the text that a reader sees in a report's `html`, with single spaces. */
+export function extractReportText(html: string) {
+  return html
+    .slice(html.indexOf('<body>'))
+    .replace(/<[^>]*>/g, ' ')
+    .replace(/&#(\d+);/g, (_, code) => String.fromCharCode(code))
+    .replace(/\s+/g, ' ');
+}
