@@ -11,6 +11,7 @@ const year = z.string().regex(/^\d{4}$/);
 const signedCents = z.int().min(-MAX_CENTS).max(MAX_CENTS);
 const cents = signedCents.min(0);
 const positiveCents = signedCents.min(1);
+const quantity = z.int().min(1).max(MAX_QUANTITY);
 const activity = z.enum(ACTIVITIES);
 /** An absent value means `individual`. */
 const payerType = z.enum(['individual', 'company']).optional();
@@ -31,11 +32,25 @@ export const profileSchema = z.object({
   createdAt: timestamp,
 });
 
+/** What the imported file said about a sale. A field of the sale that differs from it is the owner's edit. */
+export const importedValuesSchema = z.object({
+  date,
+  description: z.string(),
+  quantity,
+  unitCost: cents.nullable(),
+  grossValue: positiveCents,
+  feeValue: signedCents,
+  shipping: signedCents,
+  hasInvoice: z.boolean(),
+  /** Set once an import has added the refund, so that no later import adds it again. */
+  isRefunded: z.literal(true).optional(),
+});
+
 export const saleSchema = z.object({
   id,
   date,
   description: z.string(),
-  quantity: z.int().min(1).max(MAX_QUANTITY),
+  quantity,
   /** Null while the cost of an imported sale is unknown. */
   unitCost: cents.nullable(),
   /** The total of the sale before any fee. */
@@ -52,6 +67,7 @@ export const saleSchema = z.object({
   payerType,
   channelId: id.optional(),
   externalId: z.string().optional(),
+  imported: importedValuesSchema.optional(),
   createdAt: timestamp,
   updatedAt: timestamp,
 });
@@ -115,6 +131,17 @@ const invoiceSplitSchema = z.object({ withInvoice: cents, withoutInvoice: cents 
 export const priorRevenueSchema = z.object({
   id: month,
   revenue: z.record(activity, invoiceSplitSchema),
+});
+
+/** What undoing the most recent import needs. The owner may have deleted any of these records since. */
+export const lastImportSchema = z.object({
+  date,
+  fileName: z.string(),
+  addedSaleIds: z.array(id),
+  addedRefundIds: z.array(id),
+  /** The sales that the import updated, each with its previous `imported` values. */
+  changedSales: z.array(z.object({ id, imported: importedValuesSchema })),
+  replacedPriorRevenue: z.array(priorRevenueSchema),
 });
 
 export const alertLogEntrySchema = z.object({

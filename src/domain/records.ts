@@ -21,11 +21,13 @@ export type ExpenseCategory = (typeof EXPENSE_CATEGORIES)[number];
 
 export type Profile = z.infer<typeof schemas.profileSchema>;
 export type Sale = z.infer<typeof schemas.saleSchema>;
+export type ImportedValues = z.infer<typeof schemas.importedValuesSchema>;
 export type Expense = z.infer<typeof schemas.expenseSchema>;
 export type Refund = z.infer<typeof schemas.refundSchema>;
 export type Withdrawal = z.infer<typeof schemas.withdrawalSchema>;
 export type DasPayment = z.infer<typeof schemas.dasPaymentSchema>;
 export type PriorRevenue = z.infer<typeof schemas.priorRevenueSchema>;
+export type LastImport = z.infer<typeof schemas.lastImportSchema>;
 export type AlertLogEntry = z.infer<typeof schemas.alertLogEntrySchema>;
 export type Channel = z.infer<typeof schemas.channelSchema>;
 export type Preferences = z.infer<typeof schemas.preferencesSchema>;

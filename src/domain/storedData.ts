@@ -6,6 +6,7 @@ import type {
   Channel,
   DasPayment,
   Expense,
+  LastImport,
   Preferences,
   PriorRevenue,
   Profile,
@@ -42,4 +43,6 @@ export interface StoredData extends Ledger {
   alertLog: AlertLogEntry[];
   channels: Channel[];
   backupStatus: BackupStatus;
+  /** Null when there is no import to undo. */
+  lastImport: LastImport | null;
 }

@@ -4,6 +4,7 @@ import { alertLogSlice } from './slices/alertLog';
 import { backupStatusSlice } from './slices/backupStatus';
 import { channelsSlice } from './slices/channels';
 import { dasPaymentsSlice } from './slices/dasPayments';
+import { lastImportSlice } from './slices/lastImport';
 import { createCollectionReducer } from './slices/ledger';
 import { preferencesSlice } from './slices/preferences';
 import { priorRevenueSlice } from './slices/priorRevenue';
@@ -24,6 +25,7 @@ const storedReducers: ReducersMapObject<StoredData> = {
   alertLog: alertLogSlice.reducer,
   channels: channelsSlice.reducer,
   backupStatus: backupStatusSlice.reducer,
+  lastImport: lastImportSlice.reducer,
 };
 
 export const STORED_FIELDS = Object.keys(storedReducers) as (keyof StoredData)[];
