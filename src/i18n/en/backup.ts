@@ -24,6 +24,7 @@ export const backup: Translations['backup'] = {
     tooShort: 'Use at least {{minimum}} characters.',
     mismatch: 'The two passphrases do not match.',
     wrong: 'Wrong passphrase. Check capitals and accents.',
+    required: 'Enter the passphrase.',
   },
   create: {
     title: 'Choose a backup passphrase',
@@ -42,6 +43,8 @@ export const backup: Translations['backup'] = {
     message:
       'Save it to the cloud or send it to your email. If it stays on this phone only, it is lost with the phone.',
     share: 'Share',
+    failed: 'Could not store the file',
+    failedDetail: 'Try again or choose another destination.',
   },
   stored: {
     title: 'Backup stored',
@@ -82,6 +85,7 @@ export const backup: Translations['backup'] = {
       title: 'Bring your data back',
       message: 'Nothing changes on this phone until you confirm.',
       submit: 'Choose file',
+      another: 'Choose another file',
     },
     steps: {
       file: {
@@ -99,7 +103,6 @@ export const backup: Translations['backup'] = {
     },
     passphraseMessage:
       "It is the passphrase you chose when you made this backup, not the app's PIN.",
-    chosenFile: 'Chosen file',
     open: 'Open backup',
     verifying: 'Checking the backup',
     restoring: 'Restoring your data',

@@ -22,6 +22,7 @@ export const backup = {
     tooShort: 'Use pelo menos {{minimum}} caracteres.',
     mismatch: 'As duas senhas não são iguais.',
     wrong: 'Senha errada. Confira maiúsculas e acentos.',
+    required: 'Digite a senha.',
   },
   create: {
     title: 'Crie uma senha para o backup',
@@ -40,6 +41,8 @@ export const backup = {
     message:
       'Salve na nuvem ou envie para o seu e-mail. Se ficar só neste celular, ele se perde junto.',
     share: 'Enviar',
+    failed: 'Não foi possível guardar o arquivo',
+    failedDetail: 'Tente de novo ou escolha outro destino.',
   },
   stored: {
     title: 'Backup guardado',
@@ -79,6 +82,7 @@ export const backup = {
       title: 'Traga seus dados de volta',
       message: 'Nada muda neste celular até você confirmar.',
       submit: 'Escolher arquivo',
+      another: 'Escolher outro arquivo',
     },
     steps: {
       file: {
@@ -95,7 +99,6 @@ export const backup = {
       },
     },
     passphraseMessage: 'É a senha que você criou ao fazer este backup, não o PIN do app.',
-    chosenFile: 'Arquivo escolhido',
     open: 'Abrir backup',
     verifying: 'Conferindo o backup',
     restoring: 'Restaurando seus dados',
