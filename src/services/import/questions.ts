@@ -1,0 +1,39 @@
+import { readText } from './cells/cellText';
+import type { Table } from './table';
+import type { Choice, Question, QuestionKind, ReadingChoices, Row } from './types';
+
+export interface QuestionLog extends Pick<ReadingChoices, 'answers'> {
+  unanswered: Question[];
+}
+
+/** Returns the owner's answer. Without one, it logs `question` and returns its first choice. */
+export function askQuestion<Kind extends QuestionKind>(
+  log: QuestionLog,
+  question: Question<Kind>,
+): Choice<Kind> {
+  const answer = question.choices.find(choice => choice === log.answers?.[question.id]);
+  if (answer === undefined) {
+    log.unanswered.push(question);
+  }
+  return answer ?? question.choices[0];
+}
+
+/** Asks how to read a column, with the cell of `row` as the example. */
+export function askAboutCell<Kind extends QuestionKind>(
+  table: Table,
+  row: Row,
+  columnIndex: number | undefined,
+  kind: Kind,
+  choices: Question<Kind>['choices'],
+): Choice<Kind> {
+  return askQuestion(table.questionLog, {
+    id: `${kind}-${columnIndex}`,
+    kind,
+    choices,
+    example: {
+      columnName: table.columnNames[columnIndex ?? 0] ?? '',
+      rowNumber: row.number,
+      cellText: readText(row, columnIndex),
+    },
+  });
+}
