@@ -13,6 +13,8 @@ const UNTRANSPILED_PACKAGES = [
   'react-redux',
   'immer',
   'uuid',
+  'fast-check',
+  'pure-rand',
   'saxen',
   'victory-native',
   'd3-[^/]+',

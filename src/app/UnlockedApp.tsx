@@ -1,6 +1,5 @@
 import { memo, type ReactNode } from 'react';
 import { OverlayProvider } from '../components/overlays/OverlayProvider';
-import { AlertPresenter } from '../screens/alerts/AlertPresenter';
 import { RootNavigator } from './navigation/RootNavigator';
 import { WriteErrorNotifier } from './WriteErrorNotifier';
 
@@ -8,7 +7,6 @@ export const UnlockedApp = memo(function UnlockedApp(): ReactNode {
   return (
     <OverlayProvider>
       <RootNavigator />
-      <AlertPresenter />
       <WriteErrorNotifier />
     </OverlayProvider>
   );

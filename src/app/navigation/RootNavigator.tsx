@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { AlertPresenter } from '../../screens/alerts/AlertPresenter';
 import { BackupScreen } from '../../screens/backup/BackupScreen';
 import { RestoreScreen } from '../../screens/backup/RestoreScreen';
 import { ChannelFormScreen } from '../../screens/channels/ChannelFormScreen';
@@ -85,6 +86,7 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="IncomeLimit" component={IncomeLimitScreen} />
         )}
       </Stack.Navigator>
+      <AlertPresenter />
     </NavigationContainer>
   );
 }

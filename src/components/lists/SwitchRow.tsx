@@ -16,7 +16,8 @@ export function SwitchRow({ isOn, isDisabled, onChange, ...rowProps }: SwitchRow
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          accessible
+          accessibilityLabel={rowProps.title}
           value={isOn}
           disabled={isDisabled}
           onValueChange={onChange}

@@ -67,7 +67,7 @@ test('disables the biometric switch with an explanation on a device without biom
   await openSettings();
 
   expect(await screen.findByText(/no fingerprint or face enrolled/)).toBeOnTheScreen();
-  expect(screen.getByRole('switch', { name: 'Unlock with biometrics' }).props.disabled).toBe(true);
+  expect(screen.getByRole('switch', { name: 'Unlock with biometrics' })).toBeDisabled();
 });
 
 test('leaves biometrics off when its prompt is cancelled', async () => {
@@ -79,7 +79,7 @@ test('leaves biometrics off when its prompt is cancelled', async () => {
   await setSwitch('Unlock with biometrics', true);
 
   expect(await screen.findByText('Biometrics was not turned on')).toBeOnTheScreen();
-  expect(screen.getByRole('switch', { name: 'Unlock with biometrics' })).not.toBeChecked();
+  expect(screen.getByRole('switch', { name: 'Unlock with biometrics' }).props.on).toBe(false);
 });
 
 test('erasing removes records, files, the key and reminders, and returns to setup', async () => {

@@ -1,0 +1,50 @@
+import { screen } from '@testing-library/react-native';
+import { pressControl } from '../../../test/actions';
+import { buildExpense, buildRefund, buildSale } from '../../../test/builders';
+import { renderApp } from '../../../test/renderApp';
+
+const DATA = {
+  sales: [
+    buildSale({ unitCost: 40_00 }),
+    buildSale({ date: '2026-10-02' }),
+    buildSale({ date: '2026-08-20' }),
+  ],
+  refunds: [buildRefund({ date: '2026-10-05', amount: 25_00 })],
+  expenses: [buildExpense({ date: '2026-10-03', amount: 12_00 })],
+};
+
+test('shows the profit of the day, the month and the year, less refunds', async () => {
+  await renderApp(DATA);
+
+  expect(screen.getByRole('summary', { name: /Profit today/ })).toHaveTextContent(/R\$ 60,00/);
+  expect(screen.getByText('R$ 135,00')).toBeOnTheScreen();
+  expect(screen.getByRole('summary', { name: /Profit this year/ })).toHaveTextContent(/R\$ 235,00/);
+});
+
+test('leaves refunds out of the other expenses', async () => {
+  await renderApp(DATA);
+
+  expect(screen.getByText('Other expenses this month: R$ 12,00')).toBeOnTheScreen();
+});
+
+test('gives each column of the chart a text alternative', async () => {
+  await renderApp(DATA);
+
+  expect(screen.getByRole('button', { name: 'August 2026: R$ 100,00' })).toBeOnTheScreen();
+});
+
+test.each(['MEI', 'CPF'])('hides every amount in %s mode, also from screen readers', async mode => {
+  await renderApp({ ...DATA, profile: { mode } });
+
+  await pressControl('Hide amounts');
+
+  expect(screen.queryAllByText(/\d,\d\d/)).toEqual([]);
+  expect(screen.queryAllByLabelText(/\d,\d\d/)).toEqual([]);
+});
+
+test('marks profit as provisional while a sale has no cost', async () => {
+  await renderApp({ sales: [buildSale({ unitCost: null })] });
+
+  expect(screen.getByText('Provisional profit in October')).toBeOnTheScreen();
+  expect(screen.getByText('1 sale has no cost')).toBeOnTheScreen();
+});
