@@ -13,6 +13,7 @@ export type ImportErrorCode =
   | 'unsupported'
   | 'damaged'
   | 'unbalancedQuotes'
+  | 'incompleteExport'
   | 'missingDateColumn'
   | 'missingAmountColumn';
 

@@ -1,5 +1,6 @@
+import { createCachedNormalizer } from '../../domain/import/cachedNormalizer';
 import type { ImportSource, Order } from '../../domain/import/order';
-import { normalizeHeader } from './cells/cellText';
+import { normalizeHeader, readText } from './cells/cellText';
 import { isDateText } from './cells/dateText';
 import { countKnownHeaders, detectSource, mapTableColumns } from './formats/tableHeaders';
 import { ImportError } from './importError';
@@ -19,6 +20,8 @@ export interface Table {
   /** The rows below the header. */
   rows: Row[];
   questionLog: QuestionLog;
+  /** Reads a cell as normalized text, for matching against known words. */
+  readLabel(row: Row, columnIndex: number | undefined): string;
 }
 
 export type RowGroup = [Row, ...Row[]];
@@ -56,6 +59,7 @@ function createTable({ name, rows }: Sheet, questionLog: QuestionLog): Table {
   const headerCells = rows[headerIndex]?.cells ?? [];
   const headers = Array.from(headerCells, normalizeHeader);
   const columnCount = Math.max(...leadingRows.map(row => row.cells.length));
+  const normalizeLabel = createCachedNormalizer();
   // Joined exports repeat the header.
   const isHeader = (row: Row): boolean =>
     headerCells.length > 0 && headerCells.every((cell, index) => cell === row.cells[index]);
@@ -69,6 +73,7 @@ function createTable({ name, rows }: Sheet, questionLog: QuestionLog): Table {
     headers,
     rows: rows.slice(headerIndex + 1).filter(row => !isHeader(row)),
     questionLog,
+    readLabel: (row, columnIndex) => normalizeLabel(readText(row, columnIndex)),
   };
 }
 

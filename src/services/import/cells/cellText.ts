@@ -4,7 +4,7 @@ import type { Cell, ColumnMapping, Row } from '../types';
 /** What exports and people write in a cell that has no value. */
 const BLANK_TEXTS = new Set(['-', '--', '–', '—', "'-", 'R$ -', 'N/A', 'n/a', 'NULL', 'null']);
 /** An apostrophe keeps a spreadsheet from reading text as a formula or a number. */
-const TEXT_MARKER_PATTERN = /^'(?=[=+\-@\d\s]);
+const TEXT_MARKER_PATTERN = /^'(?=[=+\-@\d\s])/;
 
 /** Returns an empty string for a blank cell and for `columnIndex` undefined. */
 export function readText(row: Row, columnIndex: number | undefined): string {

@@ -1,6 +1,7 @@
 import { isExists } from 'date-fns/isExists';
 import { buildMonth, shiftDate, type IsoDate } from '../../../domain/dates';
 import { MIN_RECORD_DATE } from '../../../domain/records';
+import { normalizeText } from '../../../domain/text';
 import type { Choice } from '../types';
 
 /** What a text means under each date order; null where that order gives no valid date. */
@@ -18,8 +19,7 @@ const MONTH_NUMBERS = new Map(
   ].flatMap(names => names.split(' ').map((name, index) => [name, index + 1] as const)),
 );
 
-const WEEKDAY_PREFIX =
-  /^(?:seg|ter|qua|qui|sex|s[aá]b|dom|mon|tue|wed|thu|fri|sat|sun)[a-zç-]*[.,\s]+/;
+const WEEKDAY_PREFIX = /^(?:seg|ter|qua|qui|sex|sab|dom|mon|tue|wed|thu|fri|sat|sun)[a-z-]*[.,\s]+/;
 /** 16/05/2026, 5-16-26 */
 const NUMERIC_PATTERN = /^(\d{1,2})[/.\s-](\d{1,2})[/.\s-](\d{4}|\d{2})(?![\d:])/;
 /** 2026-05-16 */
@@ -28,9 +28,9 @@ const YEAR_FIRST_PATTERN = /^(\d{4})[/.-](\d{1,2})[/.-](\d{1,2})(?!\d)/;
 const COMPACT_PATTERN = /^(20\d{2})(\d{2})(\d{2})(?:$|[t\s])/;
 /** 16 de maio de 2026, 16-mai-26 */
 const DAY_AND_NAME_PATTERN =
-  /^(\d{1,2})(?:º|st|nd|rd|th)?(?:\s+de)?[/.\s-]*([a-z]{3})[a-zç]*\.?(?:\s+de)?[/,\s-]*(\d{4}|\d{2})(?![\d:])/;
+  /^(\d{1,2})(?:º|st|nd|rd|th)?(?:\s+de)?[/.\s-]*([a-z]{3})[a-z]*\.?(?:\s+de)?[/,\s-]*(\d{4}|\d{2})(?![\d:])/;
 /** May 16, 2026 */
-const NAME_AND_DAY_PATTERN = /^([a-z]{3})[a-zç]*\.?\s+(\d{1,2})(?:st|nd|rd|th)?,?\s+(\d{4})(?!\d)/;
+const NAME_AND_DAY_PATTERN = /^([a-z]{3})[a-z]*\.?\s+(\d{1,2})(?:st|nd|rd|th)?,?\s+(\d{4})(?!\d)/;
 /** 46158, 46158.75 */
 const SERIAL_PATTERN = /^\d{5}(?:[.,]\d+)?$/;
 
@@ -67,7 +67,7 @@ function parseUnambiguousDate(text: string): IsoDate | null {
 
 /** Reads the calendar date as written; a time and its zone are ignored. */
 export function parseDateText(cellText: string): DateReadings {
-  const text = cellText.toLowerCase().replace(WEEKDAY_PREFIX, '');
+  const text = normalizeText(cellText).replace(WEEKDAY_PREFIX, '');
   const numeric = NUMERIC_PATTERN.exec(text);
   if (numeric) {
     const [, first, second, year] = numeric;

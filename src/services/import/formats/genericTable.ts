@@ -1,4 +1,3 @@
-import { createCachedNormalizer } from '../../../domain/import/cachedNormalizer';
 import { isRefunded, type Classification, type Order } from '../../../domain/import/order';
 import { readOrderId, readText } from '../cells/cellText';
 import { createDateReader, readQuantity } from '../cells/columnReaders';
@@ -29,9 +28,7 @@ export function createGenericReader(
   const mercadoLivreColumn = table.headers.findIndex(header =>
     MERCADO_LIVRE_ORDER_HEADER.test(header),
   );
-  const normalizeLabel = createCachedNormalizer();
-  const readLabel = (row: Row, field: TableField): string =>
-    normalizeLabel(readText(row, mapping[field]));
+  const readLabel = (row: Row, field: TableField): string => table.readLabel(row, mapping[field]);
 
   function classifyRow(row: Row, payout: number): Classification {
     if (readText(row, mercadoLivreColumn) !== '') {

@@ -25,8 +25,8 @@ const HEADERS = {
 
 type Columns = ColumnMapping<keyof typeof HEADERS>;
 
-const PACK_STATUS = /^pacote de (\d+) produtos/i;
-const EXCHANGE_STATUS = /^venda com solicita\S+ de altera/i;
+const PACK_STATUS = /^pacote de (\d+) produtos/;
+const EXCHANGE_STATUS = /^venda com solicitacao de alteracao/;
 /** An exchange is followed by the replacement product and then by the original order. */
 const EXCHANGE_ROW_COUNT = 2;
 
@@ -44,10 +44,10 @@ function countDetailRows(status: string): number {
 }
 
 /** A row with amounts of its own is never a detail row: the owner may have sorted or filtered the sheet. */
-function groupRows(rows: readonly Row[], columns: Columns): RowGroup[] {
+function groupRows(table: Table, columns: Columns): RowGroup[] {
   const groups: RowGroup[] = [];
   let pendingRowCount = 0;
-  for (const row of rows) {
+  for (const row of listDataRows(table, columns)) {
     if (
       pendingRowCount > 0 &&
       (readText(row, columns.gross) === '' || readText(row, columns.total) === '')
@@ -56,7 +56,7 @@ function groupRows(rows: readonly Row[], columns: Columns): RowGroup[] {
       pendingRowCount -= 1;
     } else {
       groups.push([row]);
-      pendingRowCount = countDetailRows(readText(row, columns.status));
+      pendingRowCount = countDetailRows(table.readLabel(row, columns.status));
     }
   }
   return groups;
@@ -69,7 +69,7 @@ function classifyOrder(
 ): Classification {
   if (gross === null || total === null) {
     const isCancelled = statuses.every(
-      status => /cancel|devol|reembols/i.test(status) && !/dinheiro/i.test(status),
+      status => /cancel|devol|reembols/.test(status) && !/dinheiro/.test(status),
     );
     return isCancelled
       ? { outcome: 'skipped', reason: 'cancelledWithoutAmounts' }
@@ -79,7 +79,7 @@ function classifyOrder(
     return total > 0 ? { outcome: 'sale' } : { outcome: 'needsReview', reason: 'noPayout' };
   }
   if (total <= shippingIncome) {
-    return { outcome: statuses.every(status => /cancel/i.test(status)) ? 'cancelled' : 'returned' };
+    return { outcome: statuses.every(status => /cancel/.test(status)) ? 'cancelled' : 'returned' };
   }
   return { outcome: 'needsReview', reason: 'partialRefund' };
 }
@@ -87,8 +87,8 @@ function classifyOrder(
 export function createMercadoLivreReader(table: Table): OrderReader {
   const columns = mapColumns(table.headers, HEADERS);
   requireDateAndGross(columns);
-  if (columns.total === undefined) {
-    throw new ImportError('missingAmountColumn');
+  if (columns.total === undefined || columns.status === undefined) {
+    throw new ImportError('incompleteExport');
   }
   const readDate = createDateReader(table, columns.date);
   const readGross = createAmountReader(table, columns.gross);
@@ -98,7 +98,7 @@ export function createMercadoLivreReader(table: Table): OrderReader {
   const readShippingIncome = createAmountReader(table, columns.shippingIncome);
   const readShippingCharge = createAmountReader(table, columns.shippingCharge);
   const readUnitPrice = createAmountReader(table, columns.unitPrice);
-  const readStatus = (row: Row): string => readText(row, columns.status);
+  const readStatus = (row: Row): string => table.readLabel(row, columns.status);
 
   function readItem(row: Row): OrderItem {
     const quantity = readQuantity(row, columns.quantity);
@@ -137,7 +137,7 @@ export function createMercadoLivreReader(table: Table): OrderReader {
       externalId: readOrderId(row, columns.orderId),
       previousExternalId: originalRow && readOrderId(originalRow, columns.orderId),
       date: readDate(row),
-      status: statuses[0] ?? '',
+      status: readText(itemRows[0] ?? row, columns.status),
       grossCents,
       feeCents:
         outcome === 'sale' ? grossCents - shippingCents - payoutCents : 0 - (readFee(row) ?? 0),
@@ -147,9 +147,9 @@ export function createMercadoLivreReader(table: Table): OrderReader {
       hasInvoice:
         columns.invoice === undefined
           ? undefined
-          : /^autorizad/i.test(readText(row, columns.invoice)),
+          : /^autorizad/.test(table.readLabel(row, columns.invoice)),
     };
   }
 
-  return { readOrder, rowGroups: groupRows(listDataRows(table, columns), columns) };
+  return { readOrder, rowGroups: groupRows(table, columns) };
 }

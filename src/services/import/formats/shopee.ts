@@ -3,7 +3,7 @@ import type { Classification, Order, OrderItem } from '../../../domain/import/or
 import { sumBy } from '../../../domain/money';
 import { mapColumns, readOrderId, readText } from '../cells/cellText';
 import { createAmountReader, createDateReader, readQuantity } from '../cells/columnReaders';
-import { RowError } from '../importError';
+import { ImportError, RowError } from '../importError';
 import type { OrderReader, RowGroup, Table } from '../table';
 import type { Row } from '../types';
 import { listDataRows, requireDateAndGross } from './tableLayout';
@@ -33,15 +33,19 @@ const CHARGE_HEADERS = {
 
 export function createShopeeReader(table: Table): OrderReader {
   const columns = mapColumns(table.headers, HEADERS);
+  const chargeColumns = mapColumns(table.headers, CHARGE_HEADERS);
   requireDateAndGross(columns);
+  if ([columns.status, columns.refundStatus, chargeColumns.commission].includes(undefined)) {
+    throw new ImportError('incompleteExport');
+  }
   const readDate = createDateReader(table, columns.date);
   const readSubtotal = createAmountReader(table, columns.gross);
-  const chargeReaders = Object.values(mapColumns(table.headers, CHARGE_HEADERS)).map(columnIndex =>
+  const chargeReaders = Object.values(chargeColumns).map(columnIndex =>
     createAmountReader(table, columnIndex),
   );
 
   function hasRefund(row: Row): boolean {
-    return /^solicita\S+ aprovada/i.test(readText(row, columns.refundStatus));
+    return table.readLabel(row, columns.refundStatus).startsWith('solicitacao aprovada');
   }
 
   /** A refund without a return has a returned quantity of zero. */
@@ -53,11 +57,11 @@ export function createShopeeReader(table: Table): OrderReader {
   }
 
   function classifyOrder(rows: RowGroup): Classification {
-    const status = readText(rows[0], columns.status);
-    if (/^cancelado/i.test(status)) {
+    const status = table.readLabel(rows[0], columns.status);
+    if (status.startsWith('cancelado')) {
       return { outcome: 'cancelled' };
     }
-    if (/^n\S+o pago/i.test(status)) {
+    if (status.startsWith('nao pago')) {
       return { outcome: 'skipped', reason: 'unpaid' };
     }
     if (rows.every(hasFullRefund)) {
