@@ -5,6 +5,7 @@ import {
   channelSchema,
   dasPaymentSchema,
   expenseSchema,
+  lastImportSchema,
   preferencesSchema,
   priorRevenueSchema,
   profileSchema,
@@ -47,6 +48,7 @@ const FIELD_SCHEMAS: {
   priorRevenue: createByIdSchema(priorRevenueSchema),
   alertLog: z.array(alertLogEntrySchema),
   channels: z.array(channelSchema),
+  lastImport: lastImportSchema.nullable(),
 };
 
 const FIELD_NAMES = Object.keys(FIELD_SCHEMAS);
