@@ -16,6 +16,7 @@ const XML_NON_ELEMENT_PATTERN = /<\?.*?\?>|<!--.*?-->|<!DOCTYPE[^[>]*(\[.*?\])?\
 const XML_ROOT_PATTERN = /^\s*<([a-z_][\w.:-]*)[\s/>]/i;
 /** Documents that a viewer runs as a page, even under an XML declaration. */
 const WEB_DOCUMENT_ROOT_PATTERN = /^(\w+:)?(html|svg)$/i;
+const HTML_DOCTYPE_PATTERN = /^\s*<!DOCTYPE\s+html/i;
 const HTML_FRAGMENT_ROOT_PATTERN =
   /^(a|article|b|body|center|div|font|form|h[1-6]|head|iframe|main|[ou]l|p|pre|script|section|span|style|table|title)$/i;
 
@@ -30,7 +31,7 @@ function extractAscii(bytes: Uint8Array): string {
 
 function isXmlDocument(head: string, tail: string): boolean {
   const rootName = XML_ROOT_PATTERN.exec(head.replace(XML_NON_ELEMENT_PATTERN, ''))?.[1];
-  if (!rootName || WEB_DOCUMENT_ROOT_PATTERN.test(rootName)) {
+  if (!rootName || WEB_DOCUMENT_ROOT_PATTERN.test(rootName) || HTML_DOCTYPE_PATTERN.test(head)) {
     return false;
   }
   return (

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { FormControl } from '../../../components/forms/useField';
+import { SplitRow } from '../../../components/layout/SplitRow';
+import { Text } from '../../../components/ui/Text';
+import { computeRefundLoss, computeRemainingProfit, type LinkedSale } from '../../../domain/refund';
+import { hasMissingCost } from '../../../domain/sale';
+import { formatMoney } from '../../../i18n/formatters';
+import { SPACING } from '../../../theme/spacing';
+import { useTheme } from '../../../theme/theme';
+import { toRefundAmounts, type RefundFormValues } from '../refundForm';
+
+interface RefundPreviewProps {
+  control: FormControl<RefundFormValues>;
+  linkedSale: LinkedSale | undefined;
+}
+
+export function RefundPreview({ control, linkedSale }: RefundPreviewProps): ReactNode {
+  const { t } = useTranslation();
+  const { hasLargeText } = useTheme();
+  const amounts = useWatch({ control, compute: toRefundAmounts });
+  const profitChange = -computeRefundLoss(amounts);
+  const label = t('refunds.form.effect');
+
+  function describeSaleProfit({ sale, otherRefunds }: LinkedSale): string {
+    return t(
+      hasMissingCost(sale) ? 'refunds.form.provisionalSaleProfit' : 'refunds.form.saleProfit',
+      {
+        before: formatMoney(computeRemainingProfit(sale, otherRefunds)),
+        after: formatMoney(computeRemainingProfit(sale, [...otherRefunds, amounts])),
+      },
+    );
+  }
+
+  return (
+    <View style={styles.preview}>
+      <View accessible role="status" aria-label={`${label}: ${formatMoney(profitChange)}`}>
+        <SplitRow>
+          <Text variant={hasLargeText ? 'caption' : 'label'} weight="semibold">
+            {label}
+          </Text>
+          <Text variant="amount" color={profitChange < 0 ? 'red' : 'green'}>
+            {formatMoney(profitChange)}
+          </Text>
+        </SplitRow>
+      </View>
+      {linkedSale && !hasLargeText && (
+        <Text variant="note" color="secondary">
+          {describeSaleProfit(linkedSale)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { gap: 2, paddingBottom: SPACING.xs },
+});
