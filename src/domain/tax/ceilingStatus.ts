@@ -1,3 +1,4 @@
+import { buildMonth, type Month } from '../dates';
 import { sumBy, type Cents } from '../money';
 import { computeLimitProgress, type LimitProgress } from './limitProgress';
 import type { MeiRevenue } from './revenue';
@@ -6,13 +7,13 @@ import { YEARS_WITHOUT_EXCESS_EXIT } from './tables';
 /** What an excess of up to 20% leads to: tax on the excess, with or without leaving the MEI next January. */
 export type ToleratedExcessOutcome = 'exitNextYear' | 'taxOnly';
 
-/** `uncertain` is an excess that only revenue dated before the opening causes. */
+/** `uncertain` is an excess whose outcome would differ without the revenue dated before the opening. */
 export type ExcessOutcome = ToleratedExcessOutcome | 'retroactiveExit' | 'uncertain';
 
 export interface CeilingStatus extends LimitProgress {
   year: number;
   /** The revenue of January through December. It sums to `used`. */
-  monthlyRevenue: readonly Cents[];
+  months: readonly { month: Month; revenue: Cents }[];
   /** The part of `used` dated before the opening. */
   beforeOpening: Cents;
   /** Null up to the limit. */
@@ -50,7 +51,10 @@ export function computeCeilingStatus(
   return {
     ...computeLimitProgress(used, limit),
     year,
-    monthlyRevenue: monthRevenues.map(revenue => revenue.total),
+    months: monthRevenues.map(({ total }, index) => ({
+      month: buildMonth(year, index + 1),
+      revenue: total,
+    })),
     beforeOpening,
     excessOutcome: outcome && outcome !== declaredOutcome ? 'uncertain' : outcome,
   };

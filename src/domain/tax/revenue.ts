@@ -7,6 +7,9 @@ import type { StoredData } from '../storedData';
 /** Revenue by activity and invoice status. Refunds can take a figure below zero. */
 export type RevenueBreakdown = PriorRevenue['revenue'];
 
+export const INVOICE_STATUSES = ['withoutInvoice', 'withInvoice'] as const;
+export type InvoiceStatus = (typeof INVOICE_STATUSES)[number];
+
 export type RevenueSources = Pick<StoredData, 'sales' | 'refunds' | 'priorRevenue'>;
 
 /** Gross sales less refunds, plus prior revenue. The ceiling and the MEI reports share it, so they agree. */
@@ -16,6 +19,10 @@ export interface MeiRevenue {
   beforeOpening: Cents;
   /** `declared` + `beforeOpening`: the progress toward the ceiling. */
   total: Cents;
+}
+
+export function getInvoiceStatus(hasInvoice: boolean): InvoiceStatus {
+  return hasInvoice ? 'withInvoice' : 'withoutInvoice';
 }
 
 export function createEmptyBreakdown(): RevenueBreakdown {
@@ -47,7 +54,7 @@ export function sumMeiRevenue(
     if (openingDate && entry.date < openingDate) {
       beforeOpening += amount;
     } else {
-      declared[entry.activity][entry.hasInvoice ? 'withInvoice' : 'withoutInvoice'] += amount;
+      declared[entry.activity][getInvoiceStatus(entry.hasInvoice)] += amount;
     }
   }
 

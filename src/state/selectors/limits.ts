@@ -5,7 +5,9 @@ import { getYear, listYearMonths, type IsoDate, type Month } from '../../domain/
 import type { Cents } from '../../domain/money';
 import type { PriorRevenue, Refund, Sale } from '../../domain/records';
 import { getAnnualCeiling, prorateCeiling } from '../../domain/tax/ceiling';
+import { computeCeilingOutlook, type CeilingOutlook } from '../../domain/tax/ceilingOutlook';
 import { computeCeilingStatus, type CeilingStatus } from '../../domain/tax/ceilingStatus';
+import { computeDarf, type Darf } from '../../domain/tax/darf';
 import {
   computeIncome,
   computeIncomeStatus,
@@ -13,7 +15,10 @@ import {
 } from '../../domain/tax/incomeStatus';
 import { sumMeiRevenue, type MeiRevenue } from '../../domain/tax/revenue';
 import type { RootState } from '../rootReducer';
+import { selectEmptyMonthCount } from './priorRevenue';
 import { selectProfile } from './profile';
+import { selectFirstMonth, selectLedgerMonths } from './records';
+import { selectCurrentMonth, selectToday } from './session';
 
 const getMonthRevenue = weakMapMemoize(
   (
@@ -48,6 +53,22 @@ export function selectCeilingStatus(state: RootState, year: number): CeilingStat
   return getCeilingStatus(year, limit, ...monthRevenues);
 }
 
+const getCeilingOutlook = weakMapMemoize(
+  (status: CeilingStatus, openingDate: IsoDate, today: IsoDate, hasEmptyMonths: boolean) =>
+    computeCeilingOutlook(status, { openingDate, today, hasEmptyMonths }),
+);
+
+/** Returns null unless `year` is the current year and has a ceiling status. */
+export function selectCeilingOutlook(state: RootState, year: number): CeilingOutlook | null {
+  const { openingDate } = selectProfile(state);
+  const today = selectToday(state);
+  const status = selectCeilingStatus(state, year);
+  if (!status || !openingDate || year !== getYear(today)) {
+    return null;
+  }
+  return getCeilingOutlook(status, openingDate, today, selectEmptyMonthCount(state, year) > 0);
+}
+
 const getMonthIncome = weakMapMemoize(computeIncome);
 const getIncomeStatus = weakMapMemoize(computeIncomeStatus);
 
@@ -58,4 +79,19 @@ export function selectIncomeStatus(state: RootState, month: Month): IncomeStatus
     getMonthRecords(state.refunds, month),
   );
   return getIncomeStatus(income, month, selectProfile(state).monthlyExemption);
+}
+
+/** Lists the months of `year` between the first record and today, newest first. */
+export function selectYearIncomeStatuses(state: RootState, year: number): IncomeStatus[] {
+  return listYearMonths(year)
+    .filter(month => month >= selectFirstMonth(state) && month <= selectCurrentMonth(state))
+    .reverse()
+    .map(month => selectIncomeStatus(state, month));
+}
+
+export function selectDarf(state: RootState, month: Month): Darf {
+  const earlierTaxes = selectLedgerMonths(state)
+    .filter(otherMonth => otherMonth < month)
+    .map(otherMonth => selectIncomeStatus(state, otherMonth).tax);
+  return computeDarf(month, selectIncomeStatus(state, month).tax, earlierTaxes);
 }

@@ -1,11 +1,53 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
+import { useTranslation } from 'react-i18next';
+import { useConfirmation } from '../../../components/overlays/ConfirmationProvider';
 import type { Sale } from '../../../domain/records';
 import type { SaleInput } from '../../../domain/sale';
+import { deductFromPriorRevenue, listRevenueChanges } from '../../../domain/tax/priorRevenue';
+import { sumBreakdown } from '../../../domain/tax/revenue';
+import { formatMoney } from '../../../i18n/formatters';
+import { useDateFormat } from '../../../i18n/useDateFormat';
+import { useAppSelector } from '../../../state/hooks';
+import { priorRevenueSaved } from '../../../state/slices/priorRevenue';
 
-// PENDING: resolves the actions to commit with the sale, or null to stay on the form.
+/**
+ * Returns a function that asks, for each month with a prior total whose revenue the sale changes, whether that
+ * total covers the sale. It resolves the actions to commit with the sale, or null when a question is dismissed.
+ */
 export function usePriorRevenueQuestion(): (
   input: SaleInput,
   previousSale: Sale | undefined,
 ) => Promise<UnknownAction[] | null> {
-  return async () => [];
+  const { t } = useTranslation();
+  const { formatDate } = useDateFormat();
+  const { requestAnswer } = useConfirmation();
+  const priorRevenue = useAppSelector(state => state.priorRevenue);
+
+  return async (input, previousSale) => {
+    const actions: UnknownAction[] = [];
+    for (const { month, amount } of listRevenueChanges(input, previousSale)) {
+      const entry = priorRevenue[month];
+      if (!entry || sumBreakdown(entry.revenue) === 0) {
+        continue;
+      }
+      const direction = amount > 0 ? 'increase' : 'decrease';
+      const answer = await requestAnswer({
+        icon: 'calendar-question-outline',
+        title: t(`limits.question.title.${direction}`, { month: formatDate(month, 'monthYear') }),
+        message: t(`limits.question.message.${direction}`, {
+          total: formatMoney(sumBreakdown(entry.revenue)),
+          amount: formatMoney(Math.abs(amount)),
+        }),
+        confirmLabel: t(`limits.question.yes.${direction}`),
+        cancelLabel: t(`limits.question.no.${direction}`),
+      });
+      if (answer === 'dismissed') {
+        return null;
+      }
+      if (answer === 'confirmed') {
+        actions.push(priorRevenueSaved([deductFromPriorRevenue(entry, amount, input)]));
+      }
+    }
+    return actions;
+  };
 }

@@ -1,0 +1,71 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import { fillField, pickDate, pressControl } from '../support/actions';
+import { scrollScreen, type Tour } from '../support/tour';
+
+const CEILING_CARD = /^(Limite do MEI em|MEI ceiling in)/;
+const INCOME_CARD = /^(Seu limite em|Your limit in)/;
+
+async function submitSale(page: Page, t: TFunction, amount: string, date: string) {
+  await pressControl(page, t('common.add'));
+  await fillField(page, t('sales.form.grossValue'), amount);
+  await pickDate(page, new RegExp(`^${t('common.date')}:`), date);
+  await pressControl(page, t('records.sales.save'));
+}
+
+async function editCeiling(page: Page, t: TFunction, amount: string) {
+  await pressControl(page, t('limits.edit'));
+  await fillField(page, t('profile.limit.MEI', { year: 2026 }), amount);
+  await pressControl(page, t('common.save'));
+}
+
+export const tours: Tour[] = [
+  {
+    name: 'ceiling',
+    options: { scenario: 'mei' },
+    async visitStates({ page, t, captureState }) {
+      await captureState('card');
+      await pressControl(page, CEILING_CARD);
+      await captureState('year');
+      await pressControl(page, /(dezembro|December): R\$/);
+      await scrollScreen(page);
+      await captureState('projection');
+      await scrollScreen(page, -2_000);
+      await pressControl(page, t('common.previous.year'));
+      await captureState('opening-year');
+      await pressControl(page, t('common.next.year'));
+      await editCeiling(page, t, '40.000,00');
+      await captureState('exceeded');
+      await editCeiling(page, t, '0');
+      await captureState('edit-error');
+    },
+  },
+  {
+    name: 'ceiling-january',
+    options: { scenario: 'mei', today: '2027-01-08' },
+    async visitStates({ page, captureState }) {
+      await pressControl(page, CEILING_CARD);
+      await captureState('year');
+    },
+  },
+  {
+    name: 'income-limit',
+    options: { scenario: 'cpf' },
+    async visitStates({ page, t, captureState }) {
+      await captureState('card');
+      await pressControl(page, INCOME_CARD);
+      await captureState('exempt');
+      await pressControl(page, t('limits.edit'));
+      await captureState('edit');
+      await pressControl(page, /^(Usar o valor da lei|Use the legal figure)/);
+      await pressControl(page, t('common.back'));
+      await submitSale(page, t, '4.800,00', '2026-10-13');
+      await captureState('card-taxed');
+      await pressControl(page, INCOME_CARD);
+      await page.getByText(t('limits.tax.steps.tax')).scrollIntoViewIfNeeded();
+      await captureState('taxed');
+      await scrollScreen(page, 4_000);
+      await captureState('months');
+    },
+  },
+];
