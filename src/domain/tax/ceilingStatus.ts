@@ -5,10 +5,13 @@ import type { MeiRevenue } from './revenue';
 import { YEARS_WITHOUT_EXCESS_EXIT } from './tables';
 
 /** What an excess of up to 20% leads to: tax on the excess, with or without leaving the MEI next January. */
-export type ToleratedExcessOutcome = 'exitNextYear' | 'taxOnly';
+type ToleratedExcessOutcome = 'exitNextYear' | 'taxOnly';
 
-/** `uncertain` is an excess whose outcome would differ without the revenue dated before the opening. */
-export type ExcessOutcome = ToleratedExcessOutcome | 'retroactiveExit' | 'uncertain';
+/**
+ * `uncertain` is an excess whose outcome would differ without the revenue dated before the opening.
+ * `withinLaw` is an excess only over a limit that the owner set below the statutory one.
+ */
+export type ExcessOutcome = ToleratedExcessOutcome | 'retroactiveExit' | 'uncertain' | 'withinLaw';
 
 export interface CeilingStatus extends LimitProgress {
   year: number;
@@ -16,12 +19,16 @@ export interface CeilingStatus extends LimitProgress {
   months: readonly { month: Month; revenue: Cents }[];
   /** The part of `used` dated before the opening. */
   beforeOpening: Cents;
+  /** What `limit` would be without the owner's edit. */
+  statutoryLimit: Cents;
+  /** The largest revenue that does not make the exit retroactive. */
+  toleranceLimit: Cents;
   /** Null up to the limit. */
   excessOutcome: ExcessOutcome | null;
 }
 
 /** Returns the largest revenue that is at most 20% above `limit`. */
-export function computeToleranceLimit(limit: Cents): Cents {
+function computeToleranceLimit(limit: Cents): Cents {
   return Math.floor((limit * 120) / 100);
 }
 
@@ -29,9 +36,9 @@ export function getToleratedExcessOutcome(year: number): ToleratedExcessOutcome 
   return YEARS_WITHOUT_EXCESS_EXIT.includes(year) ? 'taxOnly' : 'exitNextYear';
 }
 
-function getExcessOutcome(revenue: Cents, limit: Cents, year: number): ExcessOutcome | null {
+function getExcessOutcome(revenue: Cents, limit: Cents, year: number): ExcessOutcome {
   if (revenue <= limit) {
-    return null;
+    return 'withinLaw';
   }
   return revenue > computeToleranceLimit(limit)
     ? 'retroactiveExit'
@@ -41,13 +48,16 @@ function getExcessOutcome(revenue: Cents, limit: Cents, year: number): ExcessOut
 /** `monthRevenues` holds January through December of `year`. */
 export function computeCeilingStatus(
   year: number,
-  limit: Cents,
+  { limit, statutoryLimit }: Pick<CeilingStatus, 'limit' | 'statutoryLimit'>,
   monthRevenues: readonly Pick<MeiRevenue, 'total' | 'beforeOpening'>[],
 ): CeilingStatus {
   const used = sumBy(monthRevenues, revenue => revenue.total);
   const beforeOpening = sumBy(monthRevenues, revenue => revenue.beforeOpening);
-  const outcome = getExcessOutcome(used, limit, year);
-  const declaredOutcome = getExcessOutcome(used - beforeOpening, limit, year);
+  // A higher `limit` stands for a law newer than the table; a lower one is a target without legal effect.
+  const legalLimit = Math.max(limit, statutoryLimit);
+  const totalOutcome = getExcessOutcome(used, legalLimit, year);
+  const declaredOutcome = getExcessOutcome(used - beforeOpening, legalLimit, year);
+  const outcome = totalOutcome === declaredOutcome ? totalOutcome : 'uncertain';
   return {
     ...computeLimitProgress(used, limit),
     year,
@@ -56,6 +66,8 @@ export function computeCeilingStatus(
       revenue: total,
     })),
     beforeOpening,
-    excessOutcome: outcome && outcome !== declaredOutcome ? 'uncertain' : outcome,
+    statutoryLimit,
+    toleranceLimit: computeToleranceLimit(legalLimit),
+    excessOutcome: used > limit ? outcome : null,
   };
 }

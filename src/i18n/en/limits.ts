@@ -27,6 +27,7 @@ export const limits: Translations['limits'] = {
     endedWithin:
       'On what is recorded, the year ended within the limit, with **{{amount}}** to spare.',
     beforeOpening: 'Includes {{amount}} from before the MEI opened.',
+    edited: 'You edited this limit. The legal one is {{amount}}.',
     prorated_one: 'Limit prorated to 1 month, for an opening in {{month}}.',
     prorated_other: 'Limit prorated to {{count}} months, for an opening in {{month}}.',
     remaining: 'Remaining',
@@ -46,6 +47,7 @@ export const limits: Translations['limits'] = {
       'You pay tax on the excess and, under the rule for {{year}}, stay an MEI in {{nextYear}}.',
     retroactiveExit:
       'You leave the MEI retroactively: all revenue of {{year}} is taxed as a small company’s. See an accountant.',
+    withinLaw: 'You set that limit yourself: the legal one has not been passed.',
     uncertain:
       'The outcome depends on how sales from before the opening count. Check with an accountant.',
   },
@@ -69,7 +71,7 @@ export const limits: Translations['limits'] = {
   },
   prior: {
     title: 'Earlier months',
-    subtitle: 'Totals of what you sold before using Sobra',
+    subtitle: 'What you sold before using Sobra',
     emptyMonths_one: '1 month of {{year}} is blank',
     emptyMonths_other: '{{count}} months of {{year}} are blank',
     fillIn: 'Fill in',

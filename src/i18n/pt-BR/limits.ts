@@ -25,6 +25,7 @@ export const limits = {
     endedWithin:
       'Pelo que está registrado, o ano fechou dentro do limite, com folga de **{{amount}}**.',
     beforeOpening: 'Inclui {{amount}} de antes da abertura do MEI.',
+    edited: 'Limite alterado por você. O da lei é {{amount}}.',
     prorated_one: 'Limite proporcional a 1 mês, pela abertura em {{month}}.',
     prorated_other: 'Limite proporcional a {{count}} meses, pela abertura em {{month}}.',
     remaining: 'Restam',
@@ -39,11 +40,12 @@ export const limits = {
     pending: 'A previsão do ano aparece depois de 60 dias de vendas, sem meses em branco.',
   },
   outcomes: {
-    exitNextYear: 'Você paga imposto sobre o que passou e sai do MEI em janeiro de {{nextYear}}.',
+    exitNextYear: 'Você paga imposto sobre o excesso e sai do MEI em janeiro de {{nextYear}}.',
     taxOnly:
-      'Você paga imposto sobre o que passou e, pela regra de {{year}}, continua MEI em {{nextYear}}.',
+      'Você paga imposto sobre o excesso e, pela regra de {{year}}, continua MEI em {{nextYear}}.',
     retroactiveExit:
       'A saída do MEI é retroativa: todo o faturamento de {{year}} paga imposto de microempresa. Procure um contador.',
+    withinLaw: 'Esse limite foi definido por você: o da lei ainda não foi ultrapassado.',
     uncertain:
       'O resultado depende de como contam as vendas de antes da abertura. Confirme com um contador.',
   },
@@ -67,7 +69,7 @@ export const limits = {
   },
   prior: {
     title: 'Meses anteriores',
-    subtitle: 'Totais do que você vendeu antes de usar o Sobra',
+    subtitle: 'O que você vendeu antes do Sobra',
     emptyMonths_one: '1 mês de {{year}} em branco',
     emptyMonths_other: '{{count}} meses de {{year}} em branco',
     fillIn: 'Preencher',
@@ -120,7 +122,7 @@ export const limits = {
     remainingAmount: 'Folga de **{{amount}}** no seu limite.',
     exceeded: 'Você passou **{{amount}}** do seu limite.',
     taxEstimate: 'Carnê-Leão estimado: **{{amount}}**.',
-    noTax: 'Pela estimativa, não há Carnê-Leão a pagar.',
+    noTax: 'Sem Carnê-Leão, pela estimativa.',
     legalExemption: 'A lei isenta até {{amount}}.',
     useAmount: 'Usar este valor',
     exemption: 'Isenção da lei',

@@ -4,7 +4,7 @@ import type { IncomeStatus } from '../../domain/tax/incomeStatus';
 export type LimitTone = 'green' | 'amber' | 'red';
 
 export function getCeilingTone({ level, excessOutcome }: CeilingStatus): LimitTone {
-  if (excessOutcome && excessOutcome !== 'uncertain') {
+  if (excessOutcome && excessOutcome !== 'withinLaw') {
     return 'red';
   }
   return level === 'below80' ? 'green' : 'amber';

@@ -4,7 +4,7 @@ import { getMonthRecords } from '../../domain/collection';
 import { getYear, listYearMonths, type IsoDate, type Month } from '../../domain/dates';
 import type { Cents } from '../../domain/money';
 import type { PriorRevenue, Refund, Sale } from '../../domain/records';
-import { getAnnualCeiling, prorateCeiling } from '../../domain/tax/ceiling';
+import { getAnnualCeiling, getStatutoryCeiling, prorateCeiling } from '../../domain/tax/ceiling';
 import { computeCeilingOutlook, type CeilingOutlook } from '../../domain/tax/ceilingOutlook';
 import { computeCeilingStatus, type CeilingStatus } from '../../domain/tax/ceilingStatus';
 import { computeDarf, type Darf } from '../../domain/tax/darf';
@@ -30,8 +30,8 @@ const getMonthRevenue = weakMapMemoize(
 );
 
 const getCeilingStatus = weakMapMemoize(
-  (year: number, limit: Cents, ...monthRevenues: MeiRevenue[]) =>
-    computeCeilingStatus(year, limit, monthRevenues),
+  (year: number, limit: Cents, statutoryLimit: Cents, ...monthRevenues: MeiRevenue[]) =>
+    computeCeilingStatus(year, { limit, statutoryLimit }, monthRevenues),
 );
 
 /** Returns null without an opening date and for a `year` before it. The reference is stable until a figure's input changes. */
@@ -50,7 +50,8 @@ export function selectCeilingStatus(state: RootState, year: number): CeilingStat
     ),
   );
   const limit = prorateCeiling(getAnnualCeiling(profile, year), openingDate, year);
-  return getCeilingStatus(year, limit, ...monthRevenues);
+  const statutoryLimit = prorateCeiling(getStatutoryCeiling(year), openingDate, year);
+  return getCeilingStatus(year, limit, statutoryLimit, ...monthRevenues);
 }
 
 const getCeilingOutlook = weakMapMemoize(

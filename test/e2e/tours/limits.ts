@@ -1,10 +1,23 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
-import { fillField, pickDate, pressControl } from '../support/actions';
+import { enterPin, fillField, pickDate, pressControl } from '../support/actions';
 import { scrollScreen, type Tour } from '../support/tour';
 
 const CEILING_CARD = /^(Limite do MEI em|MEI ceiling in)/;
 const INCOME_CARD = /^(Seu limite em|Your limit in)/;
+
+async function completeMeiSetup(page: Page, t: TFunction) {
+  await pressControl(page, t('setup.welcome.start'));
+  await pressControl(page, t('common.continue'));
+  await fillField(page, t('profile.name.MEI'), 'Loja Exemplo');
+  await fillField(page, 'CNPJ', '12abc34501de35');
+  await pickDate(page, new RegExp(t('profile.openingDate')), '2026-01-12');
+  await pressControl(page, t('common.continue'));
+  await enterPin(page);
+  await pressControl(page, t('common.continue'));
+  await enterPin(page);
+  await pressControl(page, t('setup.finish'));
+}
 
 async function submitSale(page: Page, t: TFunction, amount: string, date: string) {
   await pressControl(page, t('common.add'));
@@ -34,8 +47,8 @@ export const tours: Tour[] = [
       await pressControl(page, t('common.previous.year'));
       await captureState('opening-year');
       await pressControl(page, t('common.next.year'));
-      await editCeiling(page, t, '40.000,00');
-      await captureState('exceeded');
+      await editCeiling(page, t, '64.000,00');
+      await captureState('edited');
       await editCeiling(page, t, '0');
       await captureState('edit-error');
     },
@@ -43,9 +56,37 @@ export const tours: Tour[] = [
   {
     name: 'ceiling-january',
     options: { scenario: 'mei', today: '2027-01-08' },
-    async visitStates({ page, captureState }) {
+    async visitStates({ page, t, captureState }) {
       await pressControl(page, CEILING_CARD);
       await captureState('year');
+      await pressControl(page, t('common.back'));
+      await pressControl(page, t('settings.title'));
+      await pressControl(page, new RegExp(`^${t('settings.limits')},`));
+      await captureState('settings');
+    },
+  },
+  {
+    name: 'prior-revenue',
+    options: { scenario: 'fresh', today: '2026-08-03' },
+    skipsUnlock: true,
+    async visitStates({ page, t, captureState }) {
+      await completeMeiSetup(page, t);
+      await scrollScreen(page, 400);
+      await captureState('invitation');
+      await pressControl(page, new RegExp(`${t('limits.prior.fillIn')}$`));
+      await captureState('blank');
+      await fillField(page, /^Jan/, '5.200,00');
+      await fillField(page, /^Mar/, '6.480,50');
+      await pressControl(page, /^(Dividir março|Split March)/);
+      await scrollScreen(page);
+      await captureState('split');
+      await pressControl(page, t('limits.prior.save'));
+      await submitSale(page, t, '9.999.999,99', '2026-01-05');
+      await captureState('question');
+      await pressControl(page, t('limits.question.no.increase'));
+      await captureState('exceeded-card');
+      await pressControl(page, CEILING_CARD);
+      await captureState('exceeded');
     },
   },
   {
@@ -53,6 +94,9 @@ export const tours: Tour[] = [
     options: { scenario: 'cpf' },
     async visitStates({ page, t, captureState }) {
       await captureState('card');
+      await pressControl(page, 'MEI', 'radio');
+      await captureState('missing-profile');
+      await pressControl(page, 'CPF', 'radio');
       await pressControl(page, INCOME_CARD);
       await captureState('exempt');
       await pressControl(page, t('limits.edit'));

@@ -80,6 +80,11 @@ export function CeilingOverview({
               })}
             </Text>
           )}
+          {status.limit !== status.statutoryLimit && (
+            <Text variant="caption" color="tertiary">
+              {t('limits.ceiling.edited', { amount: formatMoney(status.statutoryLimit) })}
+            </Text>
+          )}
           <BeforeOpeningNote amount={status.beforeOpening} />
         </LimitSummary>
       </Card>

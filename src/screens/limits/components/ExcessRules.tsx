@@ -6,18 +6,18 @@ import { ListCard } from '../../../components/lists/ListCard';
 import { SectionTitle } from '../../../components/lists/SectionTitle';
 import { Badge } from '../../../components/ui/Badge';
 import { Text } from '../../../components/ui/Text';
-import {
-  computeToleranceLimit,
-  getToleratedExcessOutcome,
-  type CeilingStatus,
-} from '../../../domain/tax/ceilingStatus';
+import { getToleratedExcessOutcome, type CeilingStatus } from '../../../domain/tax/ceilingStatus';
 import { formatMoney } from '../../../i18n/formatters';
 import { SPACING } from '../../../theme/spacing';
 
 /** What an excess of up to 20%, and of more, leads to in the year of `status`. */
-export function ExcessRules({ status: { year, limit } }: { status: CeilingStatus }): ReactNode {
+export function ExcessRules({
+  status: { year, toleranceLimit },
+}: {
+  status: CeilingStatus;
+}): ReactNode {
   const { t } = useTranslation();
-  const amount = formatMoney(computeToleranceLimit(limit));
+  const amount = formatMoney(toleranceLimit);
   const rules = [
     { range: 'upTo20', tone: 'amber', outcome: getToleratedExcessOutcome(year) },
     { range: 'over20', tone: 'red', outcome: 'retroactiveExit' },
