@@ -1,6 +1,7 @@
 import type { IsoDate } from '../src/domain/dates';
-import type { ReportSources } from '../src/domain/reports/period';
+import type { ReportPeriod, ReportSources } from '../src/domain/reports/period';
 import { createEmptyBreakdown, type RevenueBreakdown } from '../src/domain/tax/revenue';
+import { buildReport } from '../src/services/reports/report';
 import { buildStoredData, type DataOverrides } from './builders';
 import { TEST_TODAY } from './fakes/services';
 
@@ -23,4 +24,8 @@ export function extractReportText(html: string) {
     .replace(/<[^>]*>/g, ' ')
     .replace(/&#(\d+);/g, (_, code) => String.fromCharCode(code))
     .replace(/\s+/g, ' ');
+}
+
+export function buildReportText(data: DataOverrides, period: ReportPeriod) {
+  return extractReportText(buildReport(buildReportSources(data), period).html);
 }

@@ -25,8 +25,6 @@ import {
 } from './parts';
 import { CASH_BOOK, getRowHeight, NOTE_LINE_HEIGHT, SECTION_TITLE_HEIGHT } from './printLayout';
 
-const AMOUNT_TITLES = ['Entradas', 'Saídas', 'Saldo'];
-
 /** Each note fits on one printed line. */
 const FIRST_PAGE_NOTES = [
   'Entradas: valor bruto de cada venda. O saldo começa em zero no período, e as retiradas pessoais ficam de fora.',
@@ -57,7 +55,7 @@ function renderMonthSummary({ months }: CashBook): HtmlValue {
   );
   return [
     renderSectionTitle('Totais por mês (R$)'),
-    renderColumnTable(['Mês'], AMOUNT_TITLES, rows),
+    renderColumnTable(['Mês'], ['Entradas', 'Saídas', 'Saldo acumulado'], rows),
   ];
 }
 
@@ -77,7 +75,9 @@ function renderEntriesTable(rows: HtmlValue): Html {
       <tr>
         <th class="date">Data</th>
         <th class="description">Histórico</th>
-        ${AMOUNT_TITLES.map(title => html`<th class="amount">${title}</th>`)}
+        <th class="amount">Entradas</th>
+        <th class="amount">Saídas</th>
+        <th class="amount">Saldo</th>
       </tr>
     </thead>
     <tbody>

@@ -73,7 +73,7 @@ export function renderMeiMonthly(sources: ReportSources, month: Month): ReportCo
       renderGroup(FORM_GROUPS[activity], sumActivities(report.declared, [activity])),
     ),
     renderHighlight(
-      'X – Total geral das receitas brutas no mês (III + VI + IX)',
+      'X – Total geral das receitas brutas no mês (III\u00A0+\u00A0VI\u00A0+\u00A0IX)',
       renderRevenue(report.declaredTotal),
     ),
     renderFigureTable(renderBeforeOpeningRow(report)),

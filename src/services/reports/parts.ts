@@ -60,7 +60,7 @@ export function renderSectionTitle(title: string): Html {
 }
 
 export function renderHighlight(label: string, value: HtmlValue): Html {
-  return html`<p class="highlight"><span>${label}</span> <span>${value}</span></p>`;
+  return html`<p class="highlight"><span class="label">${label}</span> <span>${value}</span></p>`;
 }
 
 export function renderNotice(message: string): Html {

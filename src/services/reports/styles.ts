@@ -28,7 +28,7 @@ const SHARED_STYLES = html`<style>
   .negative { color: #b91c1c; }
   .total, .highlight, .tiles dd { font-weight: bold; }
   .highlight, .tiles .closing { background: var(--tint); color: #14532d; }
-  p.highlight { display: flex; flex-wrap: wrap; justify-content: space-between; gap: 2px 12px; margin: 10px 0 4px; }
+  p.highlight { display: flex; flex-wrap: wrap; justify-content: space-between; align-items: center; gap: 2px 12px; margin: 10px 0 4px; }
   p.highlight, .notice, .tiles div { padding: 10px 12px; border-radius: 8px; }
   .notice { margin-top: 8px; background: #fef3c7; color: #92400e; }
   .tiles { display: flex; gap: 8px; }
@@ -56,12 +56,17 @@ const SCREEN_STYLES = html`<style media="screen">
   table, thead, tbody { display: block; }
   tr { display: flex; flex-wrap: wrap; gap: 2px 6px; padding: 8px 0; border-bottom: 1px solid var(--rule); }
   th, td { flex: 1; padding: 0; }
-  .figures .label { flex: 99 1 8em; }
+  .figures tr { column-gap: 10px; }
+  .label { flex: 99 1 8em; }
   .figures .numeral { flex: 0 0 1.7em; }
   .columns tr, .entries tr { margin: 0 -6px; padding: 6px; }
   .columns thead tr { align-items: flex-end; }
-  .entries .date { flex: 0 0 5.4em; }
-  .entries .description { flex: 1 1 calc(100vw - 5.4em - 56px); min-width: 8em; }
+  .entries thead { position: sticky; top: 0; }
+  .entries .description { order: -1; flex: 1 1 calc(100vw - 5.4em - 56px); min-width: 8em; }
+  .entries .date { flex: 0 0 5.4em; text-align: right; }
+  .entries .amount { flex-basis: 4em; }
+  .entries .amount:not(:last-child) { text-align: left; }
+  .entries .plain .description + .amount { color: var(--green); }
   .tiles { flex-wrap: wrap; margin-top: 12px; }
   .tiles div { flex: 1 1 auto; }
   .tiles .closing { flex-basis: 100vw; font-size: 1.2rem; }
@@ -72,21 +77,22 @@ const SCREEN_STYLES = html`<style media="screen">
 const PRINT_STYLES = html`<style media="print">
   body { font-size: 12px; line-height: 16px; }
   .page { width: ${PAGE.width}px; margin: 0 auto; }
-  .page + .page { page-break-before: always; }
+  .page + .page { page-break-before: always; break-before: page; }
   .content { min-height: ${PAGE.height - PAGE.footerHeight}px; padding-bottom: 8px; }
   header { padding: 14px 0 10px; border-top: 4px solid var(--green); border-bottom: 1px solid #9ca3af; }
   h1 { font-size: 21px; line-height: 28px; }
   h2 { height: ${SECTION_TITLE_HEIGHT}px; padding-top: 18px; font-size: 13px; }
   header dl { display: flex; justify-content: space-between; margin-top: 12px; }
-  header dl div { width: 158px; }
-  header dl .name { width: ${HEADER.nameWidth}px; }
+  header dl div { width: 158px; white-space: nowrap; }
+  header dl .name { width: ${HEADER.nameWidth}px; white-space: normal; }
   header dd { font-size: ${HEADER.fontSize}px; line-height: ${HEADER.lineHeight}px; }
   dt, footer, .notes, .signature { font-size: 10px; line-height: ${NOTE_LINE_HEIGHT}px; }
   footer { padding-top: 8px; border-top: 1px solid var(--rule); }
   .notes { padding-top: ${NOTE_LINE_HEIGHT}px; }
   table { width: ${PAGE.width}px; }
   tr { page-break-inside: avoid; }
-  th, td { padding: 5px 12px; border-bottom: 1px solid var(--rule); vertical-align: top; }
+  th, td { padding: 6px 12px; border-bottom: 1px solid var(--rule); vertical-align: top; }
+  .detail .label { padding-left: 24px; }
   .numeral { width: 36px; padding-right: 0; }
   p.highlight { font-size: 14px; line-height: 20px; }
   .columns, .entries { table-layout: fixed; font-size: ${ROW.fontSize}px; line-height: ${ROW.lineHeight}px; }
