@@ -1,20 +1,13 @@
-import { buildProfile } from '../../../test/builders';
+import { buildDasSources } from '../../../test/dasBuilders';
 import { listYearMonths } from '../dates';
-import type { Activity, Profile } from '../records';
+import type { Activity } from '../records';
 import {
   getDasDueDate,
   getDasRow,
   getSuggestedDasAmount,
   listDasRows,
-  type DasSources,
+  setYearDasAmount,
 } from './das';
-
-function buildSources({
-  profile,
-  ...overrides
-}: Partial<Omit<DasSources, 'profile'>> & { profile?: Partial<Profile> } = {}) {
-  return { profile: buildProfile(profile), dasPayments: {}, today: '2026-10-14', ...overrides };
-}
 
 describe('getDasDueDate', () => {
   test('matches the published dates for 2026', () => {
@@ -80,21 +73,23 @@ describe('getSuggestedDasAmount', () => {
 
 describe('getDasRow', () => {
   test('is outstanding on the due date', () => {
-    expect(getDasRow(buildSources({ today: '2026-10-20' }), '2026-09').status).toBe('outstanding');
+    expect(getDasRow(buildDasSources({ today: '2026-10-20' }), '2026-09').status).toBe(
+      'outstanding',
+    );
   });
 
   test('is overdue the day after the due date', () => {
-    expect(getDasRow(buildSources({ today: '2026-10-21' }), '2026-09').status).toBe('overdue');
+    expect(getDasRow(buildDasSources({ today: '2026-10-21' }), '2026-09').status).toBe('overdue');
   });
 
   test("takes the owner's amount as confirmed", () => {
-    const sources = buildSources({ profile: { dasMonthlyAmountByYear: { 2027: 89_05 } } });
+    const sources = buildDasSources({ profile: { dasMonthlyAmountByYear: { 2027: 89_05 } } });
 
     expect(getDasRow(sources, '2027-03')).toMatchObject({ amount: 89_05, isEstimate: false });
   });
 
   test("keeps a paid month's amount when the year's amount changes", () => {
-    const sources = buildSources({
+    const sources = buildDasSources({
       profile: { dasMonthlyAmountByYear: { 2026: 90_00 } },
       dasPayments: { '2026-03': { id: '2026-03', amount: 82_05 } },
     });
@@ -103,7 +98,7 @@ describe('getDasRow', () => {
   });
 
   test('keeps a dated payment visible when the opening date moves past it', () => {
-    const sources = buildSources({
+    const sources = buildDasSources({
       profile: { openingDate: '2026-07-15' },
       dasPayments: { '2026-03': { id: '2026-03', amount: 82_05, paidOn: '2026-04-10' } },
     });
@@ -113,11 +108,27 @@ describe('getDasRow', () => {
 });
 
 test('listDasRows owes nothing before the opening month', () => {
-  const rows = listDasRows(buildSources({ profile: { openingDate: '2026-07-31' } }), 2026);
+  const rows = listDasRows(buildDasSources({ profile: { openingDate: '2026-07-31' } }), 2026);
 
   expect(rows.map(row => row.status)).toEqual([
     ...Array(6).fill('beforeOpening'),
     ...Array(2).fill('overdue'),
     ...Array(4).fill('outstanding'),
   ]);
+});
+
+describe('setYearDasAmount', () => {
+  const { profile } = buildDasSources({ profile: { dasMonthlyAmountByYear: { 2026: 90_00 } } });
+
+  test('stores a confirmed estimate beside the other years', () => {
+    expect(setYearDasAmount(profile, 2027, 89_05)).toEqual({ 2026: 90_00, 2027: 89_05 });
+  });
+
+  test('stores no override for the statutory amount', () => {
+    expect(setYearDasAmount(profile, 2026, 82_05)).toEqual({});
+  });
+
+  test('removes the override for a null amount', () => {
+    expect(setYearDasAmount(profile, 2026, null)).toEqual({});
+  });
 });

@@ -1,4 +1,5 @@
 import {
+  buildMonth,
   getMonth,
   getYear,
   listYearMonths,
@@ -65,6 +66,33 @@ export function getSuggestedDasAmount(activities: readonly Activity[], month: Mo
 export function getDasAmount(profile: DasSources['profile'], month: Month): DasAmount {
   const amount = profile.dasMonthlyAmountByYear[getYear(month)];
   return amount ? { amount, isEstimate: false } : getSuggestedDasAmount(profile.activities, month);
+}
+
+/** A year with two minimum wages is represented by the later one. */
+export function getSuggestedYearDasAmount(
+  activities: readonly Activity[],
+  year: number,
+): DasAmount {
+  return getSuggestedDasAmount(activities, buildMonth(year, 12));
+}
+
+export function getYearDasAmount(profile: DasSources['profile'], year: number): DasAmount {
+  return getDasAmount(profile, buildMonth(year, 12));
+}
+
+/**
+ * Returns the owner's overrides with `amount` for `year`, or without an entry when `amount` is null. An amount equal
+ * to the suggestion is stored only to confirm an estimate, so that the year keeps following the activities.
+ */
+export function setYearDasAmount(
+  profile: DasSources['profile'],
+  year: number,
+  amount: Cents | null,
+): Profile['dasMonthlyAmountByYear'] {
+  const { [year]: _previous, ...otherYears } = profile.dasMonthlyAmountByYear;
+  const suggestion = getSuggestedYearDasAmount(profile.activities, year);
+  const isRedundant = amount === suggestion.amount && !suggestion.isEstimate;
+  return amount === null || isRedundant ? otherYears : { ...otherYears, [year]: amount };
 }
 
 /** A dated payment outlives a corrected opening date, so that it can still be seen and unmarked. */
