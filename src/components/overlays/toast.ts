@@ -1,3 +1,4 @@
+// The library shows one toast at a time, so that toast holds a stack of at most two cards: an alert and the result of an action.
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
@@ -11,16 +12,66 @@ interface ToastContent {
   onPress?(): void;
 }
 
-export function presentToast(type: ToastType, { title, message, onPress }: ToastContent): void {
+export interface ToastEntry extends ToastContent {
+  type: ToastType;
+  /** An entry replaces only the entry in the same slot. */
+  slot: 'banner' | 'feedback';
+  /** Called after a timeout, a swipe or a press. */
+  onDismiss?(): void;
+}
+
+let entries: readonly ToastEntry[] = [];
+
+function handleHide(): void {
+  const hiddenEntries = entries;
+  entries = [];
+  hiddenEntries.forEach(entry => entry.onDismiss?.());
+}
+
+function showEntries(nextEntries: readonly ToastEntry[]): void {
+  entries = nextEntries;
+  if (entries.length === 0) {
+    Toast.hide();
+    return;
+  }
   Toast.show({
-    type,
-    text1: title,
-    text2: message,
-    visibilityTime: VISIBILITY_MS[type],
-    onPress() {
-      Toast.hide();
-      onPress?.();
-    },
+    type: 'stack',
+    props: { entries },
+    visibilityTime: Math.max(...entries.map(entry => VISIBILITY_MS[entry.type])),
+    onHide: handleHide,
   });
+}
+
+function addEntry(entry: ToastEntry): void {
+  const { slot, title, message } = entry;
+  showEntries([...entries.filter(other => other.slot !== slot), entry]);
   AccessibilityInfo.announceForAccessibility(message ? `${title}. ${message}` : title);
+}
+
+function removeEntry(entry: ToastEntry): void {
+  if (entries.includes(entry)) {
+    showEntries(entries.filter(other => other !== entry));
+  }
+}
+
+export function dismissEntry(entry: ToastEntry): void {
+  removeEntry(entry);
+  entry.onDismiss?.();
+}
+
+/** For a host that unmounts: the library then hides its toast without calling `onHide`. */
+export function clearEntries(): void {
+  entries = [];
+}
+
+/** Reports the result of an action. It replaces the previous toast and leaves a banner in place. */
+export function presentToast(type: ToastType, content: ToastContent): void {
+  addEntry({ ...content, type, slot: 'feedback' });
+}
+
+/** Shows an alert. Returns a function that removes it without calling `onDismiss`. */
+export function presentBanner(content: ToastContent & { onDismiss(): void }): () => void {
+  const entry: ToastEntry = { ...content, type: 'warning', slot: 'banner' };
+  addEntry(entry);
+  return () => removeEntry(entry);
 }

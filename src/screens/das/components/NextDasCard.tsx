@@ -1,6 +1,71 @@
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMoneyFormat } from '../../../components/hooks/useMoneyFormat';
+import { ListCard } from '../../../components/lists/ListCard';
+import { ListRow } from '../../../components/lists/ListRow';
+import { Badge } from '../../../components/ui/Badge';
+import { countDays, getYear } from '../../../domain/dates';
+import { capitalizeText } from '../../../i18n/formatters';
+import { useAppSelector } from '../../../state/hooks';
+import { selectNextDas, selectOverdueDasCount } from '../../../state/selectors/das';
+import { selectMode } from '../../../state/selectors/profile';
+import { selectToday } from '../../../state/selectors/session';
+import type { Tone } from '../../../theme/colors';
+import { useStackNavigation } from '../../routes';
+import { useDasText } from '../hooks/useDasText';
 
-// PENDING
+const DUE_SOON_DAYS = 10;
+
+function describeUrgency(
+  remainingDays: number,
+  overdueCount: number,
+  t: TFunction,
+): { label: string; tone: Tone } {
+  if (overdueCount > 0) {
+    return { label: t('das.next.overdue', { count: overdueCount }), tone: 'red' };
+  }
+  if (remainingDays === 0) {
+    return { label: t('common.today'), tone: 'amber' };
+  }
+  return {
+    label: t('das.next.remaining', { count: remainingDays }),
+    tone: remainingDays <= DUE_SOON_DAYS ? 'amber' : 'green',
+  };
+}
+
 export function NextDasCard(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const formatAmount = useMoneyFormat();
+  const mode = useAppSelector(selectMode);
+  const today = useAppSelector(selectToday);
+  const row = useAppSelector(selectNextDas);
+  const overdueCount = useAppSelector(selectOverdueDasCount);
+  const { formatMonth, describeDueDate } = useDasText(getYear(today));
+  if (mode === 'CPF' || !row) {
+    return null;
+  }
+
+  const urgency = describeUrgency(countDays(today, row.dueDate), overdueCount, t);
+  const title = t('das.name', { month: formatMonth(row.month) });
+  const details = [
+    row.amount !== null && formatAmount(row.amount),
+    row.isEstimate && t('das.estimated'),
+    describeDueDate(row),
+  ].filter(Boolean);
+
+  return (
+    <ListCard>
+      <ListRow
+        aria-label={[title, ...details, urgency.label].join(', ')}
+        icon="calendar-clock-outline"
+        tone={urgency.tone}
+        title={title}
+        subtitle={capitalizeText(details.join(' · '))}
+        trailing={<Badge {...urgency} />}
+        onPress={() => navigation.navigate('DasGuide', { year: getYear(row.month) })}
+      />
+    </ListCard>
+  );
 }

@@ -1,0 +1,16 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+/** False in the background, in the app switcher and under a system prompt. */
+export function useIsAppActive(): boolean {
+  const [isActive, setIsActive] = useState(AppState.currentState !== 'background');
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', status =>
+      setIsActive(status === 'active'),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return isActive;
+}

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { SplitRow } from '../../../components/layout/SplitRow';
+import { Text } from '../../../components/ui/Text';
+import { Touchable } from '../../../components/ui/Touchable';
+import { getYear } from '../../../domain/dates';
+import type { DasRow } from '../../../domain/tax/das';
+import { capitalizeText, formatMoney } from '../../../i18n/formatters';
+import { SPACING } from '../../../theme/spacing';
+import { createStyles } from '../../../theme/theme';
+import { useDasText } from '../hooks/useDasText';
+import { DasStatusBadge } from './DasStatusBadge';
+
+export function DasMonthRow({ row, onPress }: { row: DasRow; onPress(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { formatMonth, formatDay, describeDueDate } = useDasText(getYear(row.month));
+  const styles = useStyles();
+  const monthName = capitalizeText(formatMonth(row.month));
+
+  if (row.status === 'beforeOpening') {
+    return (
+      <View accessible style={styles.padding}>
+        <SplitRow>
+          <Text variant="label" color="tertiary">
+            {monthName}
+          </Text>
+          <DasStatusBadge row={row} />
+        </SplitRow>
+      </View>
+    );
+  }
+
+  const amountText = row.amount === null ? null : formatMoney(row.amount);
+  const details = [
+    capitalizeText(describeDueDate(row)),
+    row.paidOn && t('das.paidOn', { date: formatDay(row.paidOn) }),
+    row.isEstimate && t('das.estimated'),
+  ].filter(Boolean);
+  const labelParts = [monthName, amountText, ...details, t(`das.status.${row.status}`)];
+
+  return (
+    <Touchable
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={[styles.padding, styles.row]}
+    >
+      <View style={styles.text}>
+        <SplitRow>
+          <Text variant="label">{monthName}</Text>
+          <Text weight="medium" isTabular>
+            {amountText}
+          </Text>
+        </SplitRow>
+        <Text variant="caption" color="tertiary">
+          {details.join(' · ')}
+        </Text>
+      </View>
+      <View style={styles.status}>
+        <DasStatusBadge row={row} />
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ fontScale }) => ({
+  padding: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: SPACING.xs },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 140 * fontScale, gap: 2, paddingTop: 2 },
+  // The width of the longest status, so that the amounts line up.
+  status: { minWidth: 100 * fontScale, alignItems: 'flex-end', marginLeft: 'auto' },
+}));
