@@ -4,6 +4,7 @@ import type { PlatformServices } from '../../src/platform/types';
 import { createPinCredential } from '../../src/services/crypto/pin';
 import { openDatabase } from '../../src/services/storage/database';
 import { eraseAllData } from '../../src/services/storage/eraseAllData';
+import { addHistory } from './addHistory';
 import { HAIRDRESSER, HIGH_VOLUME_RESELLER, RESELLER } from './businesses';
 import { DEMO_PIN } from './demoPin';
 import { generateData } from './generateData';
@@ -37,12 +38,13 @@ export function isScenarioName(name: string | null): name is ScenarioName {
 /** Replaces the stored data with the scenario's, through the app's own storage engine. */
 export async function loadScenario(name: ScenarioName, services: PlatformServices): Promise<void> {
   await eraseAllData(services, null);
-  const data = SCENARIOS[name].generateData(toIsoDate(services.clock.getNow()));
+  const today = toIsoDate(services.clock.getNow());
+  const data = SCENARIOS[name].generateData(today);
   if (data) {
     const credential = await createPinCredential(services.crypto, DEMO_PIN);
     const { engine } = await openDatabase(services);
     await engine.replace({
-      ...data,
+      ...addHistory(data, today),
       security: { ...credential, biometricEnabled: false, failedAttempts: 0 },
     });
   }

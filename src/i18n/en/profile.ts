@@ -9,6 +9,13 @@ export const profile: Translations['profile'] = {
   },
   openingDate: 'Opening date',
   openingDateHint: 'It is on your MEI certificate (CCMEI).',
+  das: {
+    question: 'Is your DAS up to date?',
+    answers: { upToDate: 'Yes, up to date', overdue: 'Some are late' },
+    upToDateHint: 'We will mark the months through {{month}} as paid.',
+    firstUnpaidMonth: 'Which is the oldest unpaid month?',
+    overdueHint: 'Earlier months are marked as paid. You can adjust them in the DAS guide.',
+  },
   limit: {
     MEI: 'Annual ceiling in {{year}}',
     CPF: 'Your monthly limit',

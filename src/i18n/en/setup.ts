@@ -43,9 +43,10 @@ export const setup: Translations['setup'] = {
     },
     message: 'These details go into your limit and your reports.',
   },
-  biometrics: {
-    title: 'Want to get in faster?',
-    message: 'Open Sobra with your fingerprint or face. The PIN always works too.',
+  permissions: {
+    title: 'Almost done',
+    message:
+      'Get in faster with your fingerprint or face, and let Sobra notify you before a limit or a deadline.',
   },
   finish: 'Finish',
 };

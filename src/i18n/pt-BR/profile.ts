@@ -7,6 +7,13 @@ export const profile = {
   },
   openingDate: 'Data de abertura',
   openingDateHint: 'Está no seu certificado de MEI (CCMEI).',
+  das: {
+    question: 'Seu DAS está em dia?',
+    answers: { upToDate: 'Sim, em dia', overdue: 'Tenho atrasados' },
+    upToDateHint: 'Vamos marcar como pagos os meses até {{month}}.',
+    firstUnpaidMonth: 'Qual é o mês mais antigo sem pagar?',
+    overdueHint: 'Os anteriores ficam como pagos. Dá para ajustar no Guia do DAS.',
+  },
   limit: {
     MEI: 'Limite anual em {{year}}',
     CPF: 'Seu limite por mês',

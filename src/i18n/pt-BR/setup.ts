@@ -40,9 +40,10 @@ export const setup = {
     },
     message: 'Usamos esses dados no seu limite e nos relatórios.',
   },
-  biometrics: {
-    title: 'Quer entrar mais rápido?',
-    message: 'Abra o Sobra com a digital ou o rosto. O PIN continua valendo sempre.',
+  permissions: {
+    title: 'Quase pronto',
+    message:
+      'Entre mais rápido com a digital ou o rosto e deixe o Sobra avisar quando um limite ou prazo chegar perto.',
   },
   finish: 'Concluir',
 };

@@ -11,8 +11,7 @@ import { Button } from '../../components/ui/Button';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectProfile } from '../../state/selectors/profile';
 import { selectToday } from '../../state/selectors/session';
-import { profileUpdated } from '../../state/slices/profile';
-import { commitActions } from '../../state/thunks/commit';
+import { saveProfile } from '../../state/thunks/setup';
 import { ProfileFields } from './components/ProfileFields';
 import { buildProfileFormValues, createProfileSchema } from './profileForm';
 
@@ -29,8 +28,8 @@ export function ProfileScreen(): ReactNode {
   const { closeScreen } = useDiscardGuard(form.formState.isDirty);
 
   const [handleSave, isSaving] = useAsyncAction(
-    form.handleSubmit(async changes => {
-      reportSave(await dispatch(commitActions(profileUpdated(changes))), t('profile.saved'));
+    form.handleSubmit(async answers => {
+      reportSave(await dispatch(saveProfile(answers)), t('profile.saved'));
       closeScreen();
     }),
   );

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import { positiveMoneySchema, withMessage } from '../../components/forms/fieldSchemas';
-import { getYear, type IsoDate } from '../../domain/dates';
+import { getMonth, getYear, type IsoDate, type Month } from '../../domain/dates';
 import { ACTIVITIES, MODES, type Mode, type Profile } from '../../domain/records';
 import { getAnnualCeiling, setAnnualCeiling } from '../../domain/tax/ceiling';
+import { listPastDueMonths } from '../../domain/tax/dasSchedule';
 import { DEFAULT_MONTHLY_EXEMPTION } from '../../domain/tax/tables';
 import { formatTaxId, isValidTaxId, normalizeTaxId } from '../../domain/taxId';
-import type { ProfileInput } from '../../state/thunks/setup';
+import type { ProfileAnswers } from '../../state/thunks/setup';
 
 const fieldsSchema = z.object({
   mode: z.enum(MODES),
@@ -13,6 +14,8 @@ const fieldsSchema = z.object({
   taxId: z.string(),
   activities: z.array(z.enum(ACTIVITIES)).min(1, withMessage('profile.errors.activityRequired')),
   openingDate: z.string(),
+  /** Null when the DAS is up to date. */
+  firstUnpaidDasMonth: z.string().nullable(),
   /** This year's ceiling in MEI mode, the monthly limit in CPF mode. */
   limit: positiveMoneySchema,
 });
@@ -32,15 +35,27 @@ export function buildProfileFormValues(
     taxId: formatTaxId(mode, (mode === 'MEI' ? profile?.cnpj : profile?.cpf) ?? ''),
     activities: profile?.activities ?? [mode === 'MEI' ? 'resale' : 'service'],
     openingDate: profile?.openingDate ?? '',
+    firstUnpaidDasMonth: null,
     limit: mode === 'MEI' ? ceiling : (profile?.monthlyExemption ?? DEFAULT_MONTHLY_EXEMPTION),
   };
+}
+
+/** Lists the past-due DAS months that are owed with `openingDate` and were not with `storedOpeningDate`. */
+export function listAddedDasMonths(
+  openingDate: IsoDate,
+  storedOpeningDate: IsoDate | undefined,
+  today: IsoDate,
+): Month[] {
+  return listPastDueMonths(openingDate, today).filter(
+    month => !storedOpeningDate || month < getMonth(storedOpeningDate),
+  );
 }
 
 /** The output holds only the fields of the form's mode, so saving it keeps those of the other mode. */
 export function createProfileSchema(
   today: IsoDate,
   profile?: Profile,
-): z.ZodType<ProfileInput, ProfileFormValues> {
+): z.ZodType<ProfileAnswers, ProfileFormValues> {
   const year = getYear(today);
   return fieldsSchema
     .refine(({ mode, taxId }) => isValidTaxId(mode, taxId), {
@@ -55,14 +70,22 @@ export function createProfileSchema(
       path: ['openingDate'],
       ...withMessage('profile.errors.openingDateTooLate'),
     })
-    .transform(({ taxId, openingDate, limit, ...sharedFields }) =>
-      sharedFields.mode === 'MEI'
-        ? {
-            ...sharedFields,
-            cnpj: normalizeTaxId(taxId),
-            openingDate,
-            annualCeilingByYear: setAnnualCeiling(profile?.annualCeilingByYear ?? {}, year, limit),
-          }
-        : { ...sharedFields, cpf: normalizeTaxId(taxId), monthlyExemption: limit },
-    );
+    .transform(({ taxId, openingDate, firstUnpaidDasMonth, limit, ...sharedFields }) => {
+      if (sharedFields.mode === 'CPF') {
+        return {
+          profile: { ...sharedFields, cpf: normalizeTaxId(taxId), monthlyExemption: limit },
+        };
+      }
+      return {
+        profile: {
+          ...sharedFields,
+          cnpj: normalizeTaxId(taxId),
+          openingDate,
+          annualCeilingByYear: setAnnualCeiling(profile?.annualCeilingByYear ?? {}, year, limit),
+        },
+        paidDasMonths: listAddedDasMonths(openingDate, profile?.openingDate, today).filter(
+          month => firstUnpaidDasMonth === null || month < firstUnpaidDasMonth,
+        ),
+      };
+    });
 }

@@ -9,7 +9,7 @@ import { Headline } from '../../components/ui/Headline';
 import { MODES, type Mode } from '../../domain/records';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectToday } from '../../state/selectors/session';
-import { completeSetup, type ProfileInput } from '../../state/thunks/setup';
+import { completeSetup, type ProfileAnswers } from '../../state/thunks/setup';
 import { ProfileFields } from '../profile/components/ProfileFields';
 import { buildProfileFormValues, createProfileSchema } from '../profile/profileForm';
 import { ContinueFooter } from './components/ContinueFooter';
@@ -29,7 +29,7 @@ export function SetupWizard({ onBack }: { onBack(): void }): ReactNode {
   });
   const mode = form.watch('mode');
   const [isModeChosen, setIsModeChosen] = useState(false);
-  const [profile, setProfile] = useState<ProfileInput | null>(null);
+  const [answers, setAnswers] = useState<ProfileAnswers | null>(null);
 
   function selectMode(nextMode: Mode): void {
     if (nextMode !== mode) {
@@ -59,7 +59,7 @@ export function SetupWizard({ onBack }: { onBack(): void }): ReactNode {
       </StepScreen>
     );
   }
-  if (!profile) {
+  if (!answers) {
     return (
       <StepScreen
         key="profile"
@@ -68,7 +68,7 @@ export function SetupWizard({ onBack }: { onBack(): void }): ReactNode {
         onBack={() => setIsModeChosen(false)}
       >
         <ScrollBody
-          footer={<ContinueFooter onPress={form.handleSubmit(input => setProfile(input))} />}
+          footer={<ContinueFooter onPress={form.handleSubmit(input => setAnswers(input))} />}
         >
           <Headline title={t(`setup.profile.title.${mode}`)} message={t('setup.profile.message')} />
           <ProfileFields control={form.control} />
@@ -79,9 +79,9 @@ export function SetupWizard({ onBack }: { onBack(): void }): ReactNode {
   return (
     <SecuritySteps
       previousStepCount={PROFILE_STEP_COUNT}
-      onBack={() => setProfile(null)}
+      onBack={() => setAnswers(null)}
       onComplete={(pin, biometricEnabled) =>
-        dispatch(completeSetup({ profile, pin, biometricEnabled }))
+        dispatch(completeSetup({ ...answers, pin, biometricEnabled }))
       }
     />
   );

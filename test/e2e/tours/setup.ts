@@ -18,6 +18,10 @@ export const tours: Tour[] = [
       await fillField(page, 'CNPJ', '12abc34501de35');
       await pickDate(page, new RegExp(t('profile.openingDate')), '2026-07-06');
       await captureState('4-profile');
+      await pressControl(page, t('profile.das.answers.overdue'), 'radio');
+      await page.getByText(t('profile.das.overdueHint')).scrollIntoViewIfNeeded();
+      await captureState('4-profile-overdue');
+      await pressControl(page, t('profile.das.answers.upToDate'), 'radio');
       await pressControl(page, t('common.continue'));
       await enterPin(page);
       await captureState('5-pin');
@@ -25,7 +29,7 @@ export const tours: Tour[] = [
       await enterPin(page, '9999');
       await captureState('6-pin-mismatch');
       await enterPin(page);
-      await captureState('7-biometrics');
+      await captureState('7-permissions');
       await pressControl(page, t('setup.finish'));
       await captureState('empty-dashboard');
       await scrollScreen(page);

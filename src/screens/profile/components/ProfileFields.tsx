@@ -12,6 +12,7 @@ import { useAppSelector } from '../../../state/hooks';
 import { selectToday } from '../../../state/selectors/session';
 import type { ProfileFormValues } from '../profileForm';
 import { ActivitiesField } from './ActivitiesField';
+import { DasHistoryField } from './DasHistoryField';
 
 const MAX_NAME_LENGTH = 80;
 /** The first day on which an MEI could be registered. */
@@ -56,6 +57,7 @@ export function ProfileFields({ control }: { control: FormControl<ProfileFormVal
             maximumDate={`${year}-12-31`}
           />
         )}
+        {mode === 'MEI' && <DasHistoryField control={control} />}
         <MoneyField
           control={control}
           name="limit"

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { NewPinPad } from '../../../components/pin/NewPinPad';
-import { BiometricsStep } from './BiometricsStep';
+import { PermissionsStep } from './PermissionsStep';
 import { StepScreen } from './StepScreen';
 
 export const SECURITY_STEP_COUNT = 2;
@@ -26,7 +26,7 @@ export function SecuritySteps({
     </StepScreen>
   ) : (
     <StepScreen stepNumber={stepCount} stepCount={stepCount} onBack={() => setPin(null)}>
-      <BiometricsStep onFinish={biometricEnabled => onComplete(pin, biometricEnabled)} />
+      <PermissionsStep onFinish={biometricEnabled => onComplete(pin, biometricEnabled)} />
     </StepScreen>
   );
 }

@@ -5,9 +5,10 @@ import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { ListCard } from '../../../components/lists/ListCard';
 import { Button } from '../../../components/ui/Button';
 import { IconMessage } from '../../../components/ui/IconMessage';
+import { NotificationsRow } from '../../alerts/components/NotificationsRow';
 import { BiometricsRow } from '../../lock/components/BiometricsRow';
 
-export function BiometricsStep({
+export function PermissionsStep({
   onFinish,
 }: {
   onFinish(biometricEnabled: boolean): Promise<unknown>;
@@ -23,13 +24,14 @@ export function BiometricsStep({
     >
       <IconMessage
         size="hero"
-        icon="fingerprint"
+        icon="cellphone-check"
         tone="green"
-        title={t('setup.biometrics.title')}
-        message={t('setup.biometrics.message')}
+        title={t('setup.permissions.title')}
+        message={t('setup.permissions.message')}
       />
       <ListCard>
         <BiometricsRow isEnabled={isEnabled} onChange={setIsEnabled} />
+        <NotificationsRow />
       </ListCard>
     </ScrollBody>
   );
