@@ -5,6 +5,7 @@ import { ChipRow } from '../../../components/ui/ChipRow';
 import { buildRepeatSale } from '../../../domain/repeatSale';
 import type { SaleInput } from '../../../domain/sale';
 import { useAppSelector } from '../../../state/hooks';
+import { selectActiveChannels } from '../../../state/selectors/channels';
 import { createSaleMatcher, selectRecentProducts } from '../../../state/selectors/sales';
 
 const MAX_SUGGESTION_COUNT = 8;
@@ -17,7 +18,7 @@ export function ProductSuggestions({
   onSelect(draft: Partial<SaleInput>): void;
 }): ReactNode {
   const { t } = useTranslation();
-  const channels = useAppSelector(state => state.channels);
+  const channels = useAppSelector(selectActiveChannels);
   const sales = useAppSelector(selectRecentProducts)
     .filter(createSaleMatcher(query))
     .slice(0, MAX_SUGGESTION_COUNT);

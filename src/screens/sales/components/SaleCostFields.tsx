@@ -10,6 +10,7 @@ import { Chip } from '../../../components/ui/Chip';
 import { ChipRow } from '../../../components/ui/ChipRow';
 import { Text } from '../../../components/ui/Text';
 import { useAppSelector } from '../../../state/hooks';
+import { selectActiveChannels } from '../../../state/selectors/channels';
 import type { SaleAutofill } from '../hooks/useSaleAutofill';
 import type { SaleFormValues } from '../saleForm';
 import { FeeField } from './FeeField';
@@ -23,7 +24,7 @@ export function SaleCostFields({
   autofill: SaleAutofill;
 }): ReactNode {
   const { t } = useTranslation();
-  const channels = useAppSelector(state => state.channels);
+  const channels = useAppSelector(selectActiveChannels);
   const [channelId, activity, shipping, packaging, isCostUnknown] = useWatch({
     control,
     name: ['channelId', 'activity', 'shipping', 'packaging', 'isCostUnknown'],

@@ -1,6 +1,7 @@
 import { getChannelFee } from '../../../domain/channel';
 import type { SaleInput } from '../../../domain/sale';
 import { useAppSelector } from '../../../state/hooks';
+import { selectActiveChannels } from '../../../state/selectors/channels';
 import { selectProfile } from '../../../state/selectors/profile';
 import { selectRecentSales } from '../../../state/selectors/sales';
 import { selectToday } from '../../../state/selectors/session';
@@ -11,9 +12,7 @@ export function useSaleDefaults(draft: Partial<SaleInput> | undefined): SaleForm
   const today = useAppSelector(selectToday);
   const { activities, mode } = useAppSelector(selectProfile);
   const [lastSale] = useAppSelector(selectRecentSales);
-  const channel = useAppSelector(state =>
-    state.channels.find(({ id }) => id === lastSale?.channelId),
-  );
+  const channel = useAppSelector(selectActiveChannels).find(({ id }) => id === lastSale?.channelId);
 
   return toSaleFormValues({
     date: today,
