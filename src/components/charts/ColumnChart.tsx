@@ -1,24 +1,38 @@
-import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Bar, CartesianChart } from 'victory-native';
-import type { Colors } from '../../theme/colors';
-import { SPACING } from '../../theme/spacing';
-import { useTheme } from '../../theme/theme';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { ColorName } from '../../theme/colors';
+import { RADII, SPACING } from '../../theme/spacing';
+import { createStyles } from '../../theme/theme';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { ColumnBars, type ChartBar } from './ColumnBars';
 
 const PLOT_HEIGHT = 112;
 const VALUE_LABEL_HEIGHT = 20;
-const BAR_WIDTH_RATIO = 0.64;
+/** Fractions of a column's width. */
+const SINGLE_BAR_WIDTH = 0.64;
+const PAIRED_BAR_WIDTH = 0.36;
+const PAIR_OFFSET = 0.2;
 
-export interface ChartColumn {
+type Series = 'current' | 'previous';
+
+interface PartOfTotal {
+  value: number;
+  /** Drawn as a paler bar behind `value`. */
+  total: number;
+}
+
+export interface ChartColumn extends Partial<PartOfTotal> {
   key: string;
   value: number;
+  /** Drawn in gray, to the left of a column that has a `total`. */
+  previous?: PartOfTotal;
   axisLabel: string;
   /** Printed above the bar. */
   valueLabel?: string;
   /** The column's text alternative: its period and value. */
   accessibilityLabel: string;
+  isDisabled?: boolean;
 }
 
 interface ColumnChartProps {
@@ -27,54 +41,71 @@ interface ColumnChartProps {
   onSelect(key: string): void;
 }
 
-function getBarColor(colors: Colors, value: number, isSelected: boolean): string {
+/** Returns the colors of a column that has a `total`, for its bars and its legend. */
+export function getPartOfTotalColors(
+  value: number,
+  series: Series,
+): Record<keyof PartOfTotal, ColorName> {
+  return series === 'previous'
+    ? { total: 'border', value: 'neutralFill' }
+    : { total: 'mutedGreenFill', value: getBarColor(value, true) };
+}
+
+function getBarColor(value: number, isStrong: boolean): ColorName {
   if (value < 0) {
-    return isSelected ? colors.danger : colors.redFill;
+    return isStrong ? 'danger' : 'redFill';
   }
-  return isSelected ? colors.greenFill : colors.mutedGreenFill;
+  return isStrong ? 'greenFill' : 'mutedGreenFill';
+}
+
+function listPartOfTotalBars(
+  { value, total }: PartOfTotal,
+  series: Series,
+  center: number,
+  width: number,
+): ChartBar[] {
+  const colors = getPartOfTotalColors(value, series);
+  return [
+    { center, width, value: total, color: colors.total },
+    { center, width, value, color: colors.value },
+  ];
+}
+
+function listBars(columns: readonly ChartColumn[], selectedKey: string | undefined): ChartBar[] {
+  const isPaired = columns.some(column => column.previous);
+  return columns.flatMap(({ key, value, total, previous = { value: 0, total: 0 } }, index) => {
+    const center = index + 0.5;
+    if (total === undefined) {
+      return {
+        center,
+        width: SINGLE_BAR_WIDTH,
+        value,
+        color: getBarColor(value, key === selectedKey),
+      };
+    }
+    if (!isPaired) {
+      return listPartOfTotalBars({ value, total }, 'current', center, SINGLE_BAR_WIDTH);
+    }
+    return [
+      ...listPartOfTotalBars(previous, 'previous', center - PAIR_OFFSET, PAIRED_BAR_WIDTH),
+      ...listPartOfTotalBars({ value, total }, 'current', center + PAIR_OFFSET, PAIRED_BAR_WIDTH),
+    ];
+  });
 }
 
 /** A bar chart. Labels and touch targets are native views over the canvas, so screen readers reach each column. */
 export function ColumnChart({ columns, selectedKey, onSelect }: ColumnChartProps): ReactNode {
-  const { colors } = useTheme();
-  const data = useMemo(() => columns.map(({ value }, index) => ({ index, value })), [columns]);
-  const maxValue = Math.max(1, ...data.map(({ value }) => value));
-  const minValue = Math.min(0, ...data.map(({ value }) => value));
-  const getBarTop = (value: number): number =>
-    (PLOT_HEIGHT * (maxValue - Math.max(value, 0))) / (maxValue - minValue);
+  const styles = useStyles();
+  const bars = listBars(columns, selectedKey);
+  const maxValue = Math.max(1, ...bars.map(({ value }) => value));
+  const minValue = Math.min(0, ...bars.map(({ value }) => value));
+  const getBarTop = ({ value, total = 0 }: ChartColumn): number =>
+    (PLOT_HEIGHT * (maxValue - Math.max(value, total, 0))) / (maxValue - minValue);
 
   return (
     <View>
       <View aria-hidden style={styles.plot}>
-        <CartesianChart
-          data={data}
-          xKey="index"
-          yKeys={['value']}
-          domain={{ x: [-0.5, columns.length - 0.5], y: [minValue, maxValue] }}
-          xAxis={{ lineWidth: 0, tickCount: 0, labelOffset: 0 }}
-          yAxis={[{ lineWidth: 0, tickValues: [minValue, maxValue], labelOffset: 0 }]}
-        >
-          {({ points, chartBounds }) => {
-            const barWidth =
-              ((chartBounds.right - chartBounds.left) / columns.length) * BAR_WIDTH_RATIO;
-            const radius = Math.min(barWidth / 3, SPACING.sm);
-            return columns.map(({ key, value }, index) => (
-              <Bar
-                key={key}
-                points={points.value.slice(index, index + 1)}
-                chartBounds={chartBounds}
-                barWidth={barWidth}
-                color={getBarColor(colors, value, key === selectedKey)}
-                roundedCorners={{
-                  topLeft: radius,
-                  topRight: radius,
-                  bottomLeft: 2,
-                  bottomRight: 2,
-                }}
-              />
-            ));
-          }}
-        </CartesianChart>
+        <ColumnBars bars={bars} columnCount={columns.length} valueRange={[minValue, maxValue]} />
       </View>
       <View style={styles.columns}>
         {columns.map(column => {
@@ -89,15 +120,20 @@ export function ColumnChart({ columns, selectedKey, onSelect }: ColumnChartProps
             <Touchable
               key={column.key}
               aria-label={column.accessibilityLabel}
+              disabled={column.isDisabled}
               onPress={() => onSelect(column.key)}
               style={styles.column}
             >
-              <View style={[styles.barArea, { paddingTop: getBarTop(column.value) }]}>
+              <View style={[styles.barArea, { paddingTop: getBarTop(column) }]}>
                 {column.valueLabel !== undefined && (
                   <Text {...labelProps}>{column.valueLabel}</Text>
                 )}
               </View>
-              <Text {...labelProps}>{column.axisLabel}</Text>
+              <View style={[styles.axisLabel, isSelected && styles.selectedAxisLabel]}>
+                <Text {...labelProps} color={isSelected ? 'green' : 'tertiary'}>
+                  {column.axisLabel}
+                </Text>
+              </View>
             </Touchable>
           );
         })}
@@ -106,7 +142,7 @@ export function ColumnChart({ columns, selectedKey, onSelect }: ColumnChartProps
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   plot: {
     position: 'absolute',
     top: VALUE_LABEL_HEIGHT,
@@ -118,4 +154,12 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row' },
   column: { flex: 1, gap: 6 },
   barArea: { height: VALUE_LABEL_HEIGHT + PLOT_HEIGHT },
-});
+  axisLabel: {
+    width: '100%',
+    maxWidth: 44,
+    alignSelf: 'center',
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.field,
+  },
+  selectedAxisLabel: { backgroundColor: colors.greenTint },
+}));

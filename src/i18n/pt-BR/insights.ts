@@ -1,1 +1,55 @@
-export const insights = {};
+export const insights = {
+  title: 'Análises',
+  empty: {
+    title: 'Nenhuma venda em {{period}}',
+    message: 'Quando houver vendas, você vê aqui quais produtos e canais dão mais lucro.',
+  },
+  profit: 'Lucro de {{period}}',
+  provisionalProfit: 'Lucro provisório de {{period}}',
+  comparison: {
+    complete: 'Comparado com {{period}}',
+    sameDays: 'Comparado com {{period}} até o mesmo dia',
+    provisional: 'Informe os custos para comparar com {{period}}',
+    unrecorded: 'Faltam registros de {{period}} para comparar',
+  },
+  trend: {
+    label: 'Lucro acumulado',
+    through: 'Até {{date}}',
+  },
+  revenue: 'Faturamento',
+  averageSale: 'Venda média',
+  perSale: 'por venda',
+  byMonth: 'Mês a mês',
+  yearEarlier: { complete: 'Em {{month}}', sameDays: 'Em {{month}}, até o mesmo dia' },
+  margin: {
+    title: 'Para onde foi o dinheiro',
+    label: 'de margem',
+    profit: 'De cada R$\u00A0100 vendidos, **sobram R$\u00A0{{reais, integer}}** de lucro.',
+    loss: 'A cada R$\u00A0100 vendidos, você **perde R$\u00A0{{reais, integer}}**.',
+    excluded_one: 'A venda sem custo ficou fora desta conta.',
+    excluded_other: 'As {{count, integer}} vendas sem custo ficaram fora desta conta.',
+  },
+  figures: {
+    cost: 'Custo do que vendeu',
+    sellingExpenses: 'Taxas, frete e embalagem',
+    recoveredCost: 'Voltou para o estoque',
+    recoveredFees: 'Taxas e frete recuperados',
+  },
+  rankings: {
+    channels: 'Lucro por canal',
+    bestProducts: 'O que dá mais lucro',
+    losingProducts: 'O que dá prejuízo',
+  },
+  groups: {
+    noChannel: 'Sem canal',
+    noDescription: 'Sem descrição',
+    unlinkedRefunds: 'Devoluções avulsas',
+    missingCost: 'Falta o custo',
+    otherProducts_one: 'Mais {{count}} item',
+    otherProducts_other: 'Outros {{count, integer}} itens',
+  },
+  marginOf: 'margem {{percent, integer}}%',
+  beforeCost: 'ainda não é lucro',
+  onlyRefunds: 'Só devoluções',
+  noLosingProduct: 'Nenhum produto ou serviço deu prejuízo em {{period}}.',
+};

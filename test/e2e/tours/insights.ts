@@ -1,0 +1,88 @@
+import type { Page } from '@playwright/test';
+import { fillField, getControl, pickDate, pressControl } from '../support/actions';
+import { scrollScreen, type Tour } from '../support/tour';
+
+async function scrollToCard(page: Page, title: string) {
+  await getControl(page, title, 'heading').evaluate(heading => {
+    heading.style.scrollMarginTop = '28px';
+    heading.scrollIntoView();
+  });
+}
+
+export const tours: Tour[] = [
+  {
+    name: 'insights',
+    options: { scenario: 'mei' },
+    async visitStates({ page, t, captureState }) {
+      await pressControl(page, t('dashboard.openInsights'));
+      await captureState('month');
+      await scrollToCard(page, t('insights.byMonth'));
+      await captureState('margin');
+      await scrollToCard(page, t('insights.rankings.channels'));
+      await captureState('rankings');
+      await pressControl(page, /^Mercado Livre/);
+      await captureState('calculation');
+    },
+  },
+  {
+    name: 'insights-year',
+    options: { scenario: 'large' },
+    async visitStates({ page, t, captureState }) {
+      await pressControl(page, t('dashboard.openInsights'));
+      await pressControl(page, t('common.periods.year'), 'radio');
+      await pressControl(page, t('insights.trend.label'), 'slider');
+      await captureState('touched');
+      await scrollToCard(page, t('insights.byMonth'));
+      await captureState('months');
+    },
+  },
+  {
+    name: 'export',
+    options: { scenario: 'cpf' },
+    async visitStates({ page, t, captureState }) {
+      await pressControl(page, t('dashboard.openInsights'));
+      await pressControl(page, t('csvExport.title'));
+      await captureState('month');
+      await pressControl(page, t('csvExport.kinds.refunds'), 'radio');
+      await scrollScreen(page);
+      await captureState('empty');
+      await pressControl(page, t('common.periods.all'), 'radio');
+      await pressControl(page, t('csvExport.kinds.sales'), 'radio');
+      await pressControl(page, t('common.save'));
+      await captureState('saved');
+    },
+  },
+  {
+    name: 'insights-extremes',
+    options: { scenario: 'mei' },
+    async visitStates({ page, t, captureState }) {
+      await pressControl(page, t('common.add'));
+      await fillField(page, t('sales.form.grossValue'), '9.999.999,99');
+      await pressControl(page, t('common.activities.resale'), 'radio');
+      await fillField(
+        page,
+        t('sales.form.description.goods'),
+        'Conjunto de panelas antiaderentes com tampa de vidro, 12 peças',
+      );
+      await fillField(page, t('common.unitCost'), '9.999.999,99');
+      await fillField(page, t('expenses.categories.shipping'), '2.500.000,00');
+      await pickDate(page, new RegExp(`^${t('common.date')}:`), '2025-01-20');
+      await pressControl(page, t('records.sales.save'));
+      await pressControl(page, t('dashboard.openInsights'));
+      await pressControl(page, /2026$/);
+      await page
+        .getByRole('dialog')
+        .getByRole('button', { name: t('common.previous.year') })
+        .click();
+      await pressControl(page, /^(janeiro|January)/, 'radio');
+      await captureState('loss');
+      await scrollToCard(page, t('insights.byMonth'));
+      await captureState('margin');
+      await scrollScreen(page, 5_000);
+      await captureState('products');
+      await pressControl(page, t('common.next.month'));
+      await scrollScreen(page, 5_000);
+      await captureState('empty');
+    },
+  },
+];
