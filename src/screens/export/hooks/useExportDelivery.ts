@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAsyncAction } from '../../../components/hooks/useAsyncAction';
+import { presentToast } from '../../../components/overlays/toast';
+import type { FileAction } from '../../../components/ui/FileActions';
+import { useServices } from '../../../platform/ServicesContext';
+import type { OutgoingFile } from '../../../platform/types';
+import { useAppStore } from '../../../state/hooks';
+import { selectIsLocked } from '../../../state/selectors/session';
+import type { AppThunk } from '../../../state/store';
+import { useStackNavigation } from '../../routes';
+
+interface ExportDelivery {
+  runningAction: FileAction | null;
+  onAction(action: FileAction): void;
+}
+
+/** Returns the `FileActions` props that dispatch `writeFile`, then save or share its file. */
+export function useExportDelivery(writeFile: AppThunk<Promise<OutgoingFile>>): ExportDelivery {
+  const { t } = useTranslation();
+  const { documents, haptics } = useServices();
+  const store = useAppStore();
+  const navigation = useStackNavigation();
+  const [lastAction, setLastAction] = useState<FileAction | null>(null);
+
+  async function deliverFile(action: FileAction): Promise<void> {
+    const file = await store.dispatch(writeFile);
+    // A file that finishes late must open nothing above the lock or another screen.
+    if (selectIsLocked(store.getState()) || !navigation.isFocused()) {
+      return;
+    }
+    if (action === 'share') {
+      await documents.shareFile(file);
+    } else if ((await documents.saveFile(file)) === 'saved') {
+      haptics.triggerFeedback('success');
+      presentToast('success', { title: t('csvExport.saved') });
+    }
+  }
+
+  const [onAction, isRunning] = useAsyncAction(async (action: FileAction) => {
+    setLastAction(action);
+    try {
+      await deliverFile(action);
+    } catch {
+      haptics.triggerFeedback('error');
+      presentToast('error', {
+        title: t('csvExport.failure.title'),
+        message: t('csvExport.failure.message'),
+      });
+    }
+  });
+
+  return { onAction, runningAction: isRunning ? lastAction : null };
+}

@@ -1,0 +1,38 @@
+// CSV as Excel reads it under Brazilian regional settings.
+import Papa from 'papaparse';
+import type { IsoDate } from '../../domain/dates';
+import type { Cents } from '../../domain/money';
+import { formatNumericDate } from '../reports/labels';
+
+/** Without it, Excel reads the file as Windows-1252. */
+const BYTE_ORDER_MARK = '\uFEFF';
+const FORMULA_PATTERN = /^[=+\-@\t\r]/;
+/** Text that Excel converts to a number or a date. A number keeps only 15 digits, and order ids have 16. */
+const NUMERIC_PATTERN = /^\d[\d.,:/eE+-]*$/;
+
+export type CsvColumn<Item> = [header: string, formatCell: (item: Item) => string];
+
+/** Prefixes an apostrophe to `text` that a spreadsheet would not keep as text. */
+export function formatTextCell(text = ''): string {
+  return FORMULA_PATTERN.test(text) || NUMERIC_PATTERN.test(text) ? `'${text}` : text;
+}
+
+/** Returns `-1234,56`, or an empty cell for null. */
+export function formatAmountCell(cents: Cents | null): string {
+  return cents === null ? '' : (cents / 100).toFixed(2).replace('.', ',');
+}
+
+export function formatDateCell(date: IsoDate | undefined): string {
+  return date === undefined ? '' : formatNumericDate(date);
+}
+
+export function buildCsv<Item>(
+  columns: readonly CsvColumn<Item>[],
+  items: readonly Item[],
+): string {
+  const rows = [
+    columns.map(([header]) => header),
+    ...items.map(item => columns.map(([, formatCell]) => formatCell(item))),
+  ];
+  return `${BYTE_ORDER_MARK}${Papa.unparse(rows, { delimiter: ';', newline: '\r\n' })}\r\n`;
+}

@@ -1,0 +1,78 @@
+import * as fc from 'fast-check';
+import { buildSale } from '../../../test/builders';
+import { shiftDate } from '../../domain/dates';
+import { ACTIVITIES } from '../../domain/records';
+import { computeFee } from '../../domain/sale';
+import { parseSalesFile } from '../import/parseSalesFile';
+import { encodeUtf8 } from '../utf8';
+import { buildRecordsCsv } from './recordsCsv';
+
+const CHANNEL_NAMES = new Map([
+  ['shopee', 'Shopee'],
+  ['instagram', '@minhaloja'],
+]);
+
+const anySale = fc
+  .record({
+    date: fc.nat(400).map(dayCount => shiftDate('2025-01-01', dayCount)),
+    externalId: fc.constantFrom(undefined, '2000001234567891', '260713ABCD1234'),
+    description: fc.constantFrom(
+      '',
+      'Capa 6,1"; azul',
+      '=1+1',
+      '-10% off',
+      'Total',
+      'Pão 🍞',
+      '123',
+    ),
+    quantity: fc.integer({ min: 1, max: 1_500 }),
+    grossValue: fc.integer({ min: 1, max: 5_000_00 }),
+    unitCost: fc.option(fc.nat(2_000_00)),
+    fee: fc.oneof(
+      fc.record({ feeType: fc.constant('percent'), feeValue: fc.nat(10_000) }),
+      fc.record({
+        feeType: fc.constant('amount'),
+        feeValue: fc.integer({ min: -9_00, max: 90_00 }),
+      }),
+    ),
+    shipping: fc.integer({ min: -9_00, max: 90_00 }),
+    packaging: fc.nat(9_00),
+    channelId: fc.constantFrom(undefined, ...CHANNEL_NAMES.keys()),
+    activity: fc.constantFrom(...ACTIVITIES),
+    hasInvoice: fc.boolean(),
+    payerType: fc.constantFrom(undefined, 'company'),
+  })
+  .map(({ fee, ...fields }) => buildSale({ ...fields, ...fee }));
+
+function toExpectedOrder(sale) {
+  return {
+    outcome: 'sale',
+    date: sale.date,
+    externalId: sale.externalId,
+    grossCents: sale.grossValue,
+    feeCents: computeFee(sale),
+    shippingCents: sale.shipping,
+    packagingCents: sale.packaging,
+    items: [
+      { description: sale.description, quantity: sale.quantity, unitCostCents: sale.unitCost },
+    ],
+    channelName: CHANNEL_NAMES.get(sale.channelId),
+    activity: sale.activity,
+    hasInvoice: sale.hasInvoice,
+    payerType: sale.payerType,
+  };
+}
+
+test('imports exported sales with the same values', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.array(anySale, { minLength: 1 }), async sales => {
+      const csv = buildRecordsCsv('sales', sales, { channelNames: CHANNEL_NAMES });
+
+      const { orders } = await parseSalesFile(encodeUtf8(csv));
+
+      const oldestFirst = sales.toSorted((first, second) => first.date.localeCompare(second.date));
+      expect(orders).toMatchObject(oldestFirst.map(toExpectedOrder));
+    }),
+    { seed: 1, numRuns: 200 },
+  );
+});
