@@ -111,3 +111,12 @@ test('says that the refunds of a sale are deleted with it', async () => {
 
   expect(await screen.findByText(/Its refund is deleted too/)).toBeOnTheScreen();
 });
+
+test('shows what a refunded sale earned after its refund', async () => {
+  const sale = buildSale({ unitCost: 40_00 });
+  await openSales({ sales: [sale], refunds: [buildRefund({ saleId: sale.id, amount: 25_00 })] });
+
+  expect(
+    screen.getByRole('button', { name: /Refunded, R\$ 100,00, Profit R\$ 35,00/ }),
+  ).toBeOnTheScreen();
+});

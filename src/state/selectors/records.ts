@@ -76,6 +76,9 @@ const groupRefundsBySaleId = weakMapMemoize((refunds: Collection<Refund>) =>
   groupBy(listRecords(refunds), refund => refund.saleId),
 );
 
-export function selectSaleRefunds(state: RootState, saleId: string | undefined): readonly Refund[] {
+export function selectSaleRefunds(
+  state: Pick<RootState, 'refunds'>,
+  saleId: string | undefined,
+): readonly Refund[] {
   return (saleId && groupRefundsBySaleId(state.refunds).get(saleId)) || NO_REFUNDS;
 }

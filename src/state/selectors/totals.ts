@@ -5,6 +5,7 @@ import { getMonth, listYearMonths, type IsoDate, type Month } from '../../domain
 import type { Expense, Refund, Sale, Withdrawal } from '../../domain/records';
 import type { Ledger } from '../../domain/storedData';
 import { computeTotals, sumTotals, type RecordLists, type Totals } from '../../domain/totals';
+import { selectSaleRefunds } from './records';
 
 const combinePartitions = weakMapMemoize(
   (
@@ -53,4 +54,15 @@ export function selectTotalsOfMonths(ledger: Ledger, months: readonly Month[]): 
 
 export function selectYearTotals(ledger: Ledger, year: number): Totals {
   return selectTotalsOfMonths(ledger, listYearMonths(year));
+}
+
+/** Returns what `sales` earned after their own refunds, whatever the dates of those. It is not memoized. */
+export function computeSalesTotals(
+  ledger: Pick<Ledger, 'refunds'>,
+  sales: readonly Sale[],
+): Totals {
+  return computeTotals({
+    sales,
+    refunds: sales.flatMap(sale => selectSaleRefunds(ledger, sale.id)),
+  });
 }

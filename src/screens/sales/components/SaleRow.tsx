@@ -4,11 +4,14 @@ import { useMoneyFormat } from '../../../components/hooks/useMoneyFormat';
 import { ACTIVITY_ICONS } from '../../../components/icons';
 import { DeletableRow } from '../../../components/lists/DeletableRow';
 import type { IconName } from '../../../components/ui/Icon';
+import type { Cents } from '../../../domain/money';
 import type { Sale } from '../../../domain/records';
+import { computeProfit } from '../../../domain/totals';
 import { useDateFormat } from '../../../i18n/useDateFormat';
 import { useAppSelector } from '../../../state/hooks';
 import { selectSaleRefunds } from '../../../state/selectors/records';
 import { selectToday } from '../../../state/selectors/session';
+import { computeSalesTotals } from '../../../state/selectors/totals';
 import type { Tone } from '../../../theme/colors';
 import { useStackNavigation } from '../../routes';
 import { useDeleteSale } from '../hooks/useDeleteSale';
@@ -19,7 +22,10 @@ interface SaleRowProps {
   detail: 'date' | 'quantity';
 }
 
-function classifySale(sale: Sale): {
+function classifySale(
+  sale: Sale,
+  profit: Cents,
+): {
   result: 'missingCost' | 'loss' | 'profit';
   icon: IconName;
   tone: Tone;
@@ -27,7 +33,7 @@ function classifySale(sale: Sale): {
   if (sale.unitCost === null) {
     return { result: 'missingCost', icon: 'help', tone: 'amber' };
   }
-  return sale.netProfit < 0
+  return profit < 0
     ? { result: 'loss', icon: 'trending-down', tone: 'red' }
     : { result: 'profit', icon: ACTIVITY_ICONS[sale.activity], tone: 'green' };
 }
@@ -43,14 +49,14 @@ export const SaleRow = memo(function SaleRow({ sale, detail }: SaleRowProps): Re
     state => state.channels.find(({ id }) => id === sale.channelId)?.name,
   );
   const hasRefund = useAppSelector(state => selectSaleRefunds(state, sale.id).length > 0);
+  const profit = useAppSelector(state => computeProfit(computeSalesTotals(state, [sale])));
 
-  const { result, icon, tone } = classifySale(sale);
+  const { result, icon, tone } = classifySale(sale, profit);
   const details = [
     detail === 'date'
       ? formatShortDay(sale.date, today)
       : t('sales.units', { count: sale.quantity }),
-    channelName,
-    hasRefund && t('sales.refunded'),
+    hasRefund ? t('sales.refunded') : channelName,
   ];
 
   return (
@@ -61,7 +67,7 @@ export const SaleRow = memo(function SaleRow({ sale, detail }: SaleRowProps): Re
       title={sale.description || t('sales.untitled')}
       subtitle={details.filter(Boolean).join(' · ')}
       value={formatMoney(sale.grossValue)}
-      valueCaption={t(`sales.result.${result}`, { amount: formatMoney(Math.abs(sale.netProfit)) })}
+      valueCaption={t(`sales.result.${result}`, { amount: formatMoney(Math.abs(profit)) })}
       valueCaptionColor={tone}
       onPress={() => navigation.navigate('RecordForm', { kind: 'sales', recordId: sale.id })}
       onDelete={() => confirmDeletion(sale)}

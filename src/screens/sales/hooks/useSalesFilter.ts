@@ -2,11 +2,11 @@ import { useDeferredValue, useMemo } from 'react';
 import { getMonthRecords, groupBy } from '../../../domain/collection';
 import type { IsoDate, Month } from '../../../domain/dates';
 import type { Channel, Sale } from '../../../domain/records';
-import { computeTotals, type Totals } from '../../../domain/totals';
+import type { Totals } from '../../../domain/totals';
 import { useAppSelector } from '../../../state/hooks';
 import { getSortedPartition } from '../../../state/selectors/records';
 import { searchSales, selectSales } from '../../../state/selectors/sales';
-import { selectMonthTotals } from '../../../state/selectors/totals';
+import { computeSalesTotals, selectMonthTotals } from '../../../state/selectors/totals';
 
 interface SalesFilter {
   month: Month;
@@ -17,7 +17,7 @@ interface SalesFilter {
 
 interface FilteredSales {
   salesByDate: Map<IsoDate, Sale[]>;
-  /** Includes the month's refunds when neither a search nor a channel narrows the list. */
+  /** The month's totals, or those of the listed sales when a search or a channel narrows the list. */
   totals: Totals;
   /** The channels by which the list can be narrowed. */
   channels: Channel[];
@@ -25,6 +25,7 @@ interface FilteredSales {
 
 export function useSalesFilter({ month, query, channelId }: SalesFilter): FilteredSales {
   const allSales = useAppSelector(selectSales);
+  const refunds = useAppSelector(state => state.refunds);
   const allChannels = useAppSelector(state => state.channels);
   const monthTotals = useAppSelector(state => selectMonthTotals(state, month));
   const deferredQuery = useDeferredValue(query);
@@ -37,8 +38,8 @@ export function useSalesFilter({ month, query, channelId }: SalesFilter): Filter
     const sales = channelId ? candidates.filter(sale => sale.channelId === channelId) : candidates;
     return {
       salesByDate: groupBy(sales, sale => sale.date),
-      totals: deferredQuery || channelId ? computeTotals({ sales }) : monthTotals,
+      totals: deferredQuery || channelId ? computeSalesTotals({ refunds }, sales) : monthTotals,
       channels: allChannels.filter(({ id }) => id === channelId || usedChannelIds.has(id)),
     };
-  }, [allSales, allChannels, monthTotals, month, deferredQuery, channelId]);
+  }, [allSales, refunds, allChannels, monthTotals, month, deferredQuery, channelId]);
 }
