@@ -45,12 +45,16 @@ export function formatMoney(cents: Cents): string {
   return formatCents(cents).replace(' ', '\u00A0');
 }
 
-/** Formats `cents` for a chart label: whole reais below 10.000 (`2.140`), then thousands (`12 mil`). */
+/** Formats `cents` for a chart label: `2.140`, `12 mil` or `2 mi` reais. */
 export function formatCompactAmount(cents: Cents, t: TFunction): string {
   const reais = Math.round(cents / 100);
-  return Math.abs(reais) < 10_000
-    ? formatInteger(reais)
-    : t('common.thousands', { value: formatInteger(Math.round(reais / 1_000)) });
+  const thousands = Math.round(reais / 1_000);
+  if (Math.abs(reais) < 10_000) {
+    return formatInteger(reais);
+  }
+  return Math.abs(thousands) < 1_000
+    ? t('common.thousands', { value: thousands })
+    : t('common.millions', { value: Math.round(thousands / 1_000) });
 }
 
 export function capitalizeText(text: string): string {

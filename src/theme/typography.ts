@@ -18,6 +18,8 @@ const TEXT_VARIANTS = {
   body: { size: 14, lineHeight: 20, weight: 'regular', maxScale: 2 },
   note: { size: 13, lineHeight: 18, weight: 'regular', maxScale: 2 },
   caption: { size: 12, lineHeight: 16, weight: 'regular', maxScale: 2 },
+  /** For options that share one line. */
+  option: { size: 13, lineHeight: 18, weight: 'semibold', maxScale: 1.35 },
   /** For labels in columns of fixed width: tabs and chart axes. */
   compact: { size: 12, lineHeight: 16, weight: 'medium', maxScale: 1.05 },
 } as const;

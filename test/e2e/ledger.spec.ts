@@ -69,7 +69,9 @@ test('swiping a sale left reveals Delete, which asks first', async ({ page }) =>
   await pressControl(page, 'Vendas', 'tab');
 
   await swipeLeft(page, /un\..*Lucro/);
-  await page.getByText('Excluir', { exact: true }).locator('visible=true').first().click();
+  await getControl(page, /un\..*Lucro/)
+    .locator('xpath=preceding::*[text()="Excluir"][1]')
+    .click();
 
   await expect(page.getByRole('dialog', { name: 'Excluir esta venda?' })).toBeInViewport();
 });

@@ -27,21 +27,20 @@ export function DeletableRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const swipeStateRef = useRef<'closed' | 'moving' | 'open'>('closed');
+  /** True from the start of a drag until the next touch, so that the drag does not count as a press. */
+  const isSwipedRef = useRef(false);
 
   // The list recycles rows: an open row must not stay open for another record.
   useEffect(() => {
-    if (swipeStateRef.current !== 'closed') {
-      swipeStateRef.current = 'closed';
+    if (isSwipedRef.current) {
+      isSwipedRef.current = false;
       swipeableRef.current?.reset();
     }
   }, [recordId]);
 
   function handlePress(): void {
-    if (swipeStateRef.current === 'closed') {
+    if (!isSwipedRef.current) {
       onPress();
-    } else if (swipeStateRef.current === 'open') {
-      swipeableRef.current?.close();
     }
   }
 
@@ -66,13 +65,12 @@ export function DeletableRow({
       ref={swipeableRef}
       overshootRight={false}
       renderRightActions={renderDeleteAction}
-      onSwipeableOpenStartDrag={() => (swipeStateRef.current = 'moving')}
-      onSwipeableOpen={() => (swipeStateRef.current = 'open')}
-      onSwipeableClose={() => (swipeStateRef.current = 'closed')}
+      onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
     >
       <View style={styles.foreground}>
         <ListRow
           {...rowProps}
+          onPressIn={() => (isSwipedRef.current = false)}
           onPress={handlePress}
           accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
           onAccessibilityAction={onDelete}

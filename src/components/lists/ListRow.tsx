@@ -8,12 +8,17 @@ import { IconCircle } from '../ui/IconCircle';
 import { Text } from '../ui/Text';
 import { Touchable, type TouchableProps } from '../ui/Touchable';
 
-type AccessibilityProps = Pick<
+type ControlProps = Pick<
   TouchableProps,
-  'role' | 'aria-checked' | 'aria-label' | 'accessibilityActions' | 'onAccessibilityAction'
+  | 'role'
+  | 'aria-checked'
+  | 'aria-label'
+  | 'accessibilityActions'
+  | 'onAccessibilityAction'
+  | 'onPressIn'
 >;
 
-export interface ListRowProps extends AccessibilityProps {
+export interface ListRowProps extends ControlProps {
   icon?: IconName;
   tone?: Tone;
   title: string;
@@ -41,7 +46,7 @@ export function ListRow({
   trailing,
   hasChevron,
   onPress,
-  ...accessibilityProps
+  ...controlProps
 }: ListRowProps): ReactNode {
   const styles = useStyles();
   const content = (
@@ -85,7 +90,7 @@ export function ListRow({
   }
   const label = [title, subtitle, value, valueCaption].filter(Boolean).join(', ');
   return (
-    <Touchable aria-label={label} {...accessibilityProps} onPress={onPress} style={styles.row}>
+    <Touchable aria-label={label} {...controlProps} onPress={onPress} style={styles.row}>
       {content}
     </Touchable>
   );

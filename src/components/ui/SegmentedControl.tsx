@@ -62,11 +62,7 @@ export function SegmentedControl<Value extends string>({
               isSelected && [styles.thumb, { backgroundColor: colors[palette.thumb] }],
             ]}
           >
-            <Text
-              variant="note"
-              weight="semibold"
-              color={isSelected ? palette.selectedText : palette.text}
-            >
+            <Text variant="option" color={isSelected ? palette.selectedText : palette.text}>
               {option.label}
             </Text>
           </Touchable>

@@ -33,6 +33,7 @@ export function Text({
       // `getFontStyle` already applies the system's text size.
       allowFontScaling={false}
       style={[
+        styles.text,
         getFontStyle(variant, fontScale),
         { color: colors[color], textAlign: align },
         weight && { fontFamily: FONT_FAMILIES[weight] },
@@ -45,5 +46,6 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
+  text: { maxWidth: '100%' },
   tabular: { fontVariant: ['tabular-nums'] },
 });

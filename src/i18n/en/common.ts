@@ -61,6 +61,7 @@ export const common: Translations['common'] = {
   unitCost: 'Cost per unit',
   notEntered: 'Not entered',
   thousands: '{{value}}k',
+  millions: '{{value}}M',
   discard: {
     title: 'Discard your changes?',
     message: 'What you typed has not been saved.',

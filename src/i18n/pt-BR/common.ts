@@ -59,6 +59,7 @@ export const common = {
   unitCost: 'Custo por unidade',
   notEntered: 'Informar',
   thousands: '{{value}} mil',
+  millions: '{{value}} mi',
   discard: {
     title: 'Descartar o que você preencheu?',
     message: 'O que você digitou ainda não foi salvo.',

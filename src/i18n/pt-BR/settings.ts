@@ -14,7 +14,7 @@ export const settings = {
     CPF: 'Seu limite de renda por mês',
   },
   channels: 'Canais e taxas',
-  channelsDetail: 'Onde você vende e quanto cada um cobra',
+  channelsDetail: 'Onde você vende e quanto paga',
   theme: 'Tema',
   themes: {
     system: 'Automático',

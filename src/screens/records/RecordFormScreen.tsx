@@ -1,6 +1,7 @@
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '../../components/hooks/useDiscardGuard';
+import { useIsHeightLimited } from '../../components/hooks/useIsHeightLimited';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { RECORD_KINDS, type RecordKind } from '../../domain/storedData';
@@ -24,6 +25,7 @@ export function RecordFormScreen({ route }: ScreenProps<'RecordForm'>): ReactNod
   const [params, setParams] = useState(route.params);
   const [isDirty, setIsDirty] = useState(false);
   const { confirmDiscard, closeScreen } = useDiscardGuard(isDirty);
+  const isHeightLimited = useIsHeightLimited();
   const isEditing = params.recordId !== undefined;
   const Form = FORMS[params.kind];
 
@@ -38,7 +40,8 @@ export function RecordFormScreen({ route }: ScreenProps<'RecordForm'>): ReactNod
     <StackScreen
       title={t(`records.${params.kind}.${isEditing ? 'editTitle' : 'addTitle'}`)}
       headerContent={
-        !isEditing && (
+        !isEditing &&
+        !isHeightLimited && (
           <SegmentedControl
             variant="gradient"
             label={t('records.kind')}

@@ -19,7 +19,7 @@ export const tours: Tour[] = [
     options: { scenario: 'mei' },
     async visitStates({ page, t, captureState }) {
       await pressControl(page, t('common.tabs.Sales'), 'tab');
-      await swipeLeft(page, /Mercado Livre.*R\$/);
+      await swipeLeft(page, /, \d un/);
       await captureState('list');
       await pressControl(page, /2026$/);
       await captureState('month-sheet');

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { FormControl } from '../../../components/forms/useField';
+import { useIsHeightLimited } from '../../../components/hooks/useIsHeightLimited';
 import { SplitRow } from '../../../components/layout/SplitRow';
 import { Badge } from '../../../components/ui/Badge';
 import { StackedBar } from '../../../components/ui/StackedBar';
@@ -21,6 +22,7 @@ import { toPreviewAmounts, type SaleFormValues } from '../saleForm';
 export function ProfitPreview({ control }: { control: FormControl<SaleFormValues> }): ReactNode {
   const { t } = useTranslation();
   const { hasLargeText } = useTheme();
+  const isHeightLimited = useIsHeightLimited();
   const amounts = useWatch({ control, compute: toPreviewAmounts });
   const cost = computeCost(amounts);
   const expenses = computeSellingExpenses(amounts);
@@ -49,17 +51,19 @@ export function ProfitPreview({ control }: { control: FormControl<SaleFormValues
           </Text>
         </SplitRow>
       </View>
-      <StackedBar
-        summary={t('sales.form.breakdown', {
-          cost: formatMoney(cost),
-          expenses: formatMoney(expenses),
-        })}
-        segments={[
-          { label: t('treasury.legend.restock'), value: cost, color: 'blueFill' },
-          { label: t('treasury.legend.expenses'), value: expenses, color: 'redFill' },
-          { label: t('common.profit'), value: profit, color: 'greenFill' },
-        ]}
-      />
+      {!isHeightLimited && (
+        <StackedBar
+          summary={t('sales.form.breakdown', {
+            cost: formatMoney(cost),
+            expenses: formatMoney(expenses),
+          })}
+          segments={[
+            { label: t('treasury.legend.restock'), value: cost, color: 'blueFill' },
+            { label: t('treasury.legend.expenses'), value: expenses, color: 'redFill' },
+            { label: t('common.profit'), value: profit, color: 'greenFill' },
+          ]}
+        />
+      )}
     </View>
   );
 }
