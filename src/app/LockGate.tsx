@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { CoveredByLockContext } from '../components/overlays/DatePickerDialog';
+import { CoveredByLockContext } from '../components/overlays/CoveredByLockContext';
 import { OverlayProvider } from '../components/overlays/OverlayProvider';
 import { LockFlow } from '../screens/lock/LockFlow';
 import { useAppSelector } from '../state/hooks';

@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { RADII, SPACING, TOUCH_TARGET_SIZE } from '../../theme/spacing';
-import { createStyles, useTheme } from '../../theme/theme';
+import { createStyles } from '../../theme/theme';
 import { FONT_FAMILIES, getFontStyle } from '../../theme/typography';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
+import { useThemedInputProps } from './useThemedInputProps';
 
 interface SearchBoxProps {
   label: string;
@@ -16,7 +17,7 @@ interface SearchBoxProps {
 
 export function SearchBox({ label, query, autoFocus, onChange }: SearchBoxProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const themedProps = useThemedInputProps();
   const styles = useStyles();
   return (
     <View style={styles.box}>
@@ -25,13 +26,11 @@ export function SearchBox({ label, query, autoFocus, onChange }: SearchBoxProps)
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.tertiary}
-        cursorColor={colors.primary}
+        {...themedProps}
         value={query}
         onChangeText={onChange}
         autoFocus={autoFocus}
         autoCorrect={false}
-        allowFontScaling={false}
         returnKeyType="search"
         style={styles.input}
       />

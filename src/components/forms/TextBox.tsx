@@ -7,6 +7,7 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { useServices } from '../../platform/ServicesContext';
@@ -15,6 +16,7 @@ import { estimateAmountWidthEm, FONT_FAMILIES, getFontStyle } from '../../theme/
 import { useMeasuredWidth } from '../hooks/useMeasuredWidth';
 import { InsideSheetContext } from '../overlays/SheetContent';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
+import { useThemedInputProps } from './useThemedInputProps';
 
 export interface TextBoxProps
   extends
@@ -41,7 +43,9 @@ export function TextBox({
   onBlur,
   ...inputProps
 }: TextBoxProps): ReactNode {
-  const { colors, fontScale, isDark } = useTheme();
+  const { t } = useTranslation();
+  const { colors, fontScale } = useTheme();
+  const themedProps = useThemedInputProps();
   const { SheetTextInput } = useServices();
   const Input = useContext(InsideSheetContext) ? SheetTextInput : TextInput;
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
@@ -76,11 +80,9 @@ export function TextBox({
       <Input
         ref={inputRef}
         aria-label={label}
-        allowFontScaling={false}
         autoComplete="off"
-        keyboardAppearance={isDark ? 'dark' : 'light'}
-        placeholderTextColor={colors.tertiary}
-        cursorColor={colors.primary}
+        {...themedProps}
+        inputAccessoryViewButtonLabel={t(isLast ? 'common.keyboardDone' : 'common.keyboardNext')}
         returnKeyType={isLast ? 'done' : 'next'}
         submitBehavior={isLast ? 'blurAndSubmit' : 'submit'}
         onSubmitEditing={isLast ? undefined : () => KeyboardController.setFocusTo('next')}

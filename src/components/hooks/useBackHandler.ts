@@ -1,11 +1,16 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useContext, useEffect, useEffectEvent } from 'react';
 import { BackHandler } from 'react-native';
+import { CoveredByLockContext } from '../overlays/CoveredByLockContext';
 
-/** Handles Android's Back with `onBack`, unless it is undefined. The handler that mounted last has priority. */
+/** Handles Android's Back with `onBack`, unless it is undefined or the lock covers the caller. The handler that mounted last has priority. */
 export function useBackHandler(onBack: (() => void) | undefined): void {
+  const isCovered = useContext(CoveredByLockContext);
   const handleBack = useEffectEvent(() => {
-    onBack?.();
-    return onBack !== undefined;
+    if (isCovered || !onBack) {
+      return false;
+    }
+    onBack();
+    return true;
   });
 
   useEffect(() => {

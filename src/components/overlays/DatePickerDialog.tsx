@@ -1,13 +1,11 @@
-import { createContext, useContext, useEffect, type ReactNode } from 'react';
+import { useContext, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { MIN_RECORD_DATE } from '../../domain/records';
 import { useServices } from '../../platform/ServicesContext';
 import type { DatePickerProps } from '../../platform/types';
 import { useTheme } from '../../theme/theme';
-
-/** True while the lock covers the app. A native dialog would be drawn above the lock. */
-export const CoveredByLockContext = createContext(false);
+import { CoveredByLockContext } from './CoveredByLockContext';
 
 type DatePickerDialogProps = Pick<
   DatePickerProps,
@@ -26,6 +24,7 @@ export function DatePickerDialog({
 
   useEffect(() => Keyboard.dismiss(), []);
 
+  // A native dialog would be drawn above the lock.
   if (isCovered) {
     return null;
   }

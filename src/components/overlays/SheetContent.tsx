@@ -30,6 +30,7 @@ export function SheetContent({
   const isTopSheet = useIsTopSheet(sheetId);
   return (
     <View
+      collapsable={false}
       role="dialog"
       aria-label={title}
       aria-hidden={!isTopSheet}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADII, SPACING } from '../../theme/spacing';
 import { useTheme } from '../../theme/theme';
+import { useErrorAnnouncement } from '../hooks/useErrorAnnouncement';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -45,6 +46,7 @@ export function PinPad({
 }: PinPadProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  useErrorAnnouncement(error);
   const palette = VARIANTS[variant];
   const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const keyStyle = [styles.key, isShortWindow && styles.smallKey];
@@ -83,14 +85,7 @@ export function PinPad({
       />
       <View style={styles.error}>
         {error !== undefined && (
-          <Text
-            role="alert"
-            aria-live="polite"
-            variant="note"
-            weight="semibold"
-            color={palette.error}
-            align="center"
-          >
+          <Text role="alert" variant="note" weight="semibold" color={palette.error} align="center">
             {error}
           </Text>
         )}

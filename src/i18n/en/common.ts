@@ -21,6 +21,8 @@ export const common: Translations['common'] = {
   save: 'Save',
   tryAgain: 'Try again',
   understood: 'Got it',
+  keyboardNext: 'Next',
+  keyboardDone: 'Done',
   clearSearch: 'Clear search',
   allSaved: 'Everything is saved now',
   today: 'Today',

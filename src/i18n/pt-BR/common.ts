@@ -19,6 +19,8 @@ export const common = {
   save: 'Salvar',
   tryAgain: 'Tentar de novo',
   understood: 'Entendi',
+  keyboardNext: 'Próximo',
+  keyboardDone: 'OK',
   clearSearch: 'Limpar busca',
   allSaved: 'Pronto, tudo salvo',
   today: 'Hoje',
