@@ -3,9 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { createStyles } from '../../theme/theme';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { DeleteAction } from './DeleteAction';
 import { ListRow, type ListRowProps } from './ListRow';
 
 interface DeletableRowProps extends ListRowProps {
@@ -49,22 +47,11 @@ export function DeletableRow({
     onDelete();
   }
 
-  function renderDeleteAction(): ReactNode {
-    return (
-      <Touchable aria-hidden tabIndex={-1} onPress={handleDelete} style={styles.action}>
-        <Icon name="trash-can-outline" color="onDanger" />
-        <Text variant="compact" weight="semibold" color="onDanger">
-          {t('common.delete')}
-        </Text>
-      </Touchable>
-    );
-  }
-
   return (
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
-      renderRightActions={renderDeleteAction}
+      renderRightActions={progress => <DeleteAction progress={progress} onPress={handleDelete} />}
       onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
     >
       <View style={styles.foreground}>
@@ -83,11 +70,4 @@ export function DeletableRow({
 
 const useStyles = createStyles(({ colors }) => ({
   foreground: { backgroundColor: colors.surface },
-  action: {
-    width: 80,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 2,
-    backgroundColor: colors.danger,
-  },
 }));

@@ -3,10 +3,13 @@ import { shiftMonth } from '../../domain/dates';
 import { capitalizeText } from '../../i18n/formatters';
 import { useDateFormat } from '../../i18n/useDateFormat';
 import { MonthSheet, type MonthChoiceProps } from '../overlays/MonthSheet';
-import { Stepper } from './Stepper';
+import { Stepper, type StepperProps } from './Stepper';
 
 /** Steps through months; its label opens a sheet to jump to any month. */
-export function MonthStepper(props: MonthChoiceProps): ReactNode {
+export function MonthStepper({
+  variant,
+  ...props
+}: MonthChoiceProps & Pick<StepperProps, 'variant'>): ReactNode {
   const { month, firstMonth, lastMonth, onChange } = props;
   const { formatDate } = useDateFormat();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -15,6 +18,7 @@ export function MonthStepper(props: MonthChoiceProps): ReactNode {
       <Stepper
         label={capitalizeText(formatDate(month, 'monthYear'))}
         unit="month"
+        variant={variant}
         hasPrevious={month > firstMonth}
         hasNext={month < lastMonth}
         onStep={step => onChange(shiftMonth(month, step))}
