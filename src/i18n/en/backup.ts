@@ -49,6 +49,7 @@ export const backup: Translations['backup'] = {
   stored: {
     title: 'Backup stored',
     message: 'To get your data on another phone, you only need the file and the passphrase.',
+    finish: 'Done',
   },
   shared: {
     title: 'Was the file sent?',
@@ -141,5 +142,6 @@ export const backup: Translations['backup'] = {
         message: 'Your records were not replaced. Check for free space and try again.',
       },
     },
+    reviewMessage: 'See whether this is the right backup.',
   },
 };

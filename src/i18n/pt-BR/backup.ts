@@ -3,10 +3,10 @@ export const backup = {
   pinReason: 'É para confirmar que é você antes de copiar seus dados.',
   last: {
     never: 'Nenhum backup ainda',
-    today: 'Último hoje',
-    daysAgo_one: 'Último ontem',
-    daysAgo_other: 'Último há {{count}} dias',
-    onDate: 'Último em {{date}}',
+    today: 'O último foi hoje',
+    daysAgo_one: 'O último foi ontem',
+    daysAgo_other: 'O último foi há {{count}} dias',
+    onDate: 'O último foi em {{date}}',
   },
   reminder: {
     title: 'Hora de fazer um backup',
@@ -47,6 +47,7 @@ export const backup = {
   stored: {
     title: 'Backup guardado',
     message: 'Para ter seus dados em outro celular, você só precisa do arquivo e da senha.',
+    finish: 'Concluir',
   },
   shared: {
     title: 'O arquivo foi enviado?',
@@ -136,5 +137,6 @@ export const backup = {
         message: 'Seus registros não foram substituídos. Veja se há espaço livre e tente de novo.',
       },
     },
+    reviewMessage: 'Veja se este é o backup certo.',
   },
 };

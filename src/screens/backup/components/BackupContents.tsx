@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { MODE_ICONS } from '../../../components/icons';
-import { Divider } from '../../../components/lists/Divider';
 import { Card } from '../../../components/ui/Card';
 import { IconCircle } from '../../../components/ui/IconCircle';
 import { Notice } from '../../../components/ui/Notice';
 import { Text } from '../../../components/ui/Text';
-import { FigureRow } from '../../../components/lists/FigureRow';
 import { formatInteger } from '../../../domain/money';
 import { useDateFormat } from '../../../i18n/useDateFormat';
 import type { BackupSummary } from '../../../services/backup/backupData';
-import { SPACING } from '../../../theme/spacing';
+import { RADII, SPACING } from '../../../theme/spacing';
+import { createStyles } from '../../../theme/theme';
 
+const MIN_TILE_WIDTH = 96;
 const COUNT_NAMES = [
   'sales',
   'expenses',
@@ -26,6 +26,7 @@ const COUNT_NAMES = [
 export function BackupContents({ summary }: { summary: BackupSummary }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useDateFormat();
+  const styles = useStyles();
   const { date, profile, counts, missingAttachmentCount } = summary;
   const countNames = COUNT_NAMES.filter(name => name !== 'dasPayments' || profile.mode === 'MEI');
 
@@ -51,14 +52,16 @@ export function BackupContents({ summary }: { summary: BackupSummary }): ReactNo
             </Text>
           </View>
         </View>
-        <Divider />
-        <View>
+        <View style={styles.grid}>
           {countNames.map(name => (
-            <FigureRow
-              key={name}
-              label={t(`backup.contents.${name}`)}
-              value={formatInteger(counts[name])}
-            />
+            <View key={name} accessible style={styles.tile}>
+              <Text variant="caption" color="secondary">
+                {t(`backup.contents.${name}`)}
+              </Text>
+              <Text variant="amount" isTabular>
+                {formatInteger(counts[name])}
+              </Text>
+            </View>
           ))}
         </View>
       </Card>
@@ -66,7 +69,16 @@ export function BackupContents({ summary }: { summary: BackupSummary }): ReactNo
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors, fontScale }) => ({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   title: { flex: 1 },
-});
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  tile: {
+    flexGrow: 1,
+    flexBasis: MIN_TILE_WIDTH * fontScale,
+    alignItems: 'center',
+    paddingVertical: SPACING.md,
+    borderRadius: RADII.field,
+    backgroundColor: colors.surfaceVariant,
+  },
+}));

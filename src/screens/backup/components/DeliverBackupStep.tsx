@@ -5,6 +5,7 @@ import { useAsyncAction } from '../../../components/hooks/useAsyncAction';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { useConfirmation } from '../../../components/overlays/ConfirmationProvider';
 import { presentToast } from '../../../components/overlays/toast';
+import { Button } from '../../../components/ui/Button';
 import { FileActions, type FileAction } from '../../../components/ui/FileActions';
 import { IconMessage } from '../../../components/ui/IconMessage';
 import { useServices } from '../../../platform/ServicesContext';
@@ -74,11 +75,15 @@ export function DeliverBackupStep({ file, summary }: CreatedBackup): ReactNode {
   return (
     <ScrollBody
       footer={
-        <FileActions
-          shareLabel={t('backup.ready.share')}
-          runningAction={isRunning ? lastAction : null}
-          onAction={handleAction}
-        />
+        isDelivered ? (
+          <Button label={t('backup.stored.finish')} onPress={() => navigation.goBack()} />
+        ) : (
+          <FileActions
+            shareLabel={t('backup.ready.share')}
+            runningAction={isRunning ? lastAction : null}
+            onAction={handleAction}
+          />
+        )
       }
     >
       <IconMessage

@@ -4,6 +4,7 @@ import { useAsyncAction } from '../../../components/hooks/useAsyncAction';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { useConfirmation } from '../../../components/overlays/ConfirmationProvider';
 import { Button } from '../../../components/ui/Button';
+import { Headline } from '../../../components/ui/Headline';
 import { Notice } from '../../../components/ui/Notice';
 import { useDateFormat } from '../../../i18n/useDateFormat';
 import type { BackupSummary } from '../../../services/backup/backupData';
@@ -53,6 +54,10 @@ export function ReviewStep({ origin, summary, onConfirm }: ReviewStepProps): Rea
         />
       }
     >
+      <Headline
+        title={t('backup.restore.steps.review.title')}
+        message={t('backup.restore.reviewMessage')}
+      />
       <BackupContents summary={summary} />
       {hasStoredData ? (
         <Notice
