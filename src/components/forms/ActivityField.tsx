@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { ACTIVITIES, type Activity } from '../../domain/records';
+import { createStyles } from '../../theme/theme';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { useField, type FieldBinding } from './useField';
 
@@ -11,6 +12,7 @@ export function ActivityField<Values extends FieldValues>(
 ): ReactNode {
   const { t } = useTranslation();
   const { value, onChange } = useField<Values, Activity>(binding);
+  const styles = useStyles();
   const options = ACTIVITIES.map(activity => ({
     value: activity,
     label: t(`common.activities.${activity}`),
@@ -27,6 +29,6 @@ export function ActivityField<Values extends FieldValues>(
   );
 }
 
-const styles = StyleSheet.create({
-  field: { flexGrow: 1, flexShrink: 1 },
-});
+const useStyles = createStyles(({ fontScale }) => ({
+  field: { flexGrow: 1, flexShrink: 1, flexBasis: 202 * fontScale },
+}));

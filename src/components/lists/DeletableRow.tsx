@@ -25,7 +25,7 @@ export function DeletableRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  /** True from the start of a drag until the next touch, so that the drag does not count as a press. */
+  /** True from the start of a drag until the row closes, so that the drag does not count as a press. */
   const isSwipedRef = useRef(false);
 
   // The list recycles rows: an open row must not stay open for another record.
@@ -35,6 +35,11 @@ export function DeletableRow({
       swipeableRef.current?.reset();
     }
   }, [recordId]);
+
+  // A drag that the system cancels reports no close, so the next touch also clears it.
+  function clearSwipe(): void {
+    isSwipedRef.current = false;
+  }
 
   function handlePress(): void {
     if (!isSwipedRef.current) {
@@ -53,11 +58,11 @@ export function DeletableRow({
       overshootRight={false}
       renderRightActions={progress => <DeleteAction progress={progress} onPress={handleDelete} />}
       onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
+      onSwipeableClose={clearSwipe}
     >
-      <View style={styles.foreground}>
+      <View onTouchStart={clearSwipe} style={styles.foreground}>
         <ListRow
           {...rowProps}
-          onPressIn={() => (isSwipedRef.current = false)}
           onPress={handlePress}
           accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
           onAccessibilityAction={onDelete}

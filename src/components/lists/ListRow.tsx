@@ -10,12 +10,7 @@ import { Touchable, type TouchableProps } from '../ui/Touchable';
 
 type ControlProps = Pick<
   TouchableProps,
-  | 'role'
-  | 'aria-checked'
-  | 'aria-label'
-  | 'accessibilityActions'
-  | 'onAccessibilityAction'
-  | 'onPressIn'
+  'role' | 'aria-checked' | 'aria-label' | 'accessibilityActions' | 'onAccessibilityAction'
 >;
 
 export interface ListRowProps extends ControlProps {

@@ -28,6 +28,8 @@ interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string; accessibilityLabel?: string }[];
   value: Value;
   variant?: keyof typeof VARIANTS;
+  /** Takes only the width of its content. Yoga widens a view with a growing child to all the available space. */
+  isCompact?: boolean;
   onChange(value: NoInfer<Value>): void;
 }
 
@@ -37,6 +39,7 @@ export function SegmentedControl<Value extends string>({
   options,
   value,
   variant = 'surface',
+  isCompact,
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const { colors } = useTheme();
@@ -59,6 +62,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
+              isCompact ? styles.compact : styles.fill,
               isSelected && [styles.thumb, { backgroundColor: colors[palette.thumb] }],
             ]}
           >
@@ -80,7 +84,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.button,
   },
   segment: {
-    flexGrow: 1,
     minWidth: 48,
     minHeight: 40,
     alignItems: 'center',
@@ -88,5 +91,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
     borderRadius: RADII.button - TRACK_PADDING,
   },
+  fill: { flexGrow: 1 },
+  compact: { paddingHorizontal: SPACING.sm },
   thumb: { boxShadow: SHADOWS.card },
 });

@@ -14,6 +14,8 @@ export interface StepperProps {
   /** Names the arrows for screen readers. */
   unit: 'day' | 'month' | 'year';
   variant?: 'surface' | 'gradient' | 'inset';
+  /** Takes only the width of its content. Yoga widens a view with a growing child to all the available space. */
+  isCompact?: boolean;
   hasPrevious: boolean;
   hasNext: boolean;
   onStep(step: -1 | 1): void;
@@ -25,6 +27,7 @@ export function Stepper({
   label,
   unit,
   variant = 'surface',
+  isCompact,
   hasPrevious,
   hasNext,
   onStep,
@@ -33,6 +36,7 @@ export function Stepper({
   const { t } = useTranslation();
   const styles = useStyles();
   const color = variant === 'gradient' ? 'onGradient' : 'text';
+  const labelStyle = [styles.label, !isCompact && styles.fill];
   const labelText = (
     <Text variant="label" color={color} align="center" aria-live="polite" style={styles.labelText}>
       {label}
@@ -49,12 +53,12 @@ export function Stepper({
         onPress={() => onStep(-1)}
       />
       {onLabelPress ? (
-        <Touchable aria-label={label} onPress={onLabelPress} style={styles.label}>
+        <Touchable aria-label={label} onPress={onLabelPress} style={labelStyle}>
           {labelText}
           <Icon name="menu-down" size={20} color={color} />
         </Touchable>
       ) : (
-        <View style={styles.label}>{labelText}</View>
+        <View style={labelStyle}>{labelText}</View>
       )}
       <IconButton
         icon="chevron-right"
@@ -73,12 +77,12 @@ const useStyles = createStyles(({ colors }) => ({
   gradient: { backgroundColor: colors.gradientInset },
   inset: { backgroundColor: colors.surfaceVariant },
   label: {
-    flexGrow: 1,
     flexShrink: 1,
     minHeight: TOUCH_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
   },
+  fill: { flexGrow: 1 },
   labelText: { flexShrink: 1 },
 }));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Stepper, type StepperProps } from './Stepper';
 
-interface YearStepperProps extends Pick<StepperProps, 'variant'> {
+interface YearStepperProps extends Pick<StepperProps, 'variant' | 'isCompact'> {
   year: number;
   firstYear: number;
   lastYear: number;
@@ -12,14 +12,14 @@ export function YearStepper({
   year,
   firstYear,
   lastYear,
-  variant,
   onChange,
+  ...styleProps
 }: YearStepperProps): ReactNode {
   return (
     <Stepper
       label={String(year)}
       unit="year"
-      variant={variant}
+      {...styleProps}
       hasPrevious={year > firstYear}
       hasNext={year < lastYear}
       onStep={step => onChange(year + step)}

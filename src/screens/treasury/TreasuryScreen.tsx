@@ -56,6 +56,7 @@ export function TreasuryScreen(): ReactNode {
         onPress={() => setIsCalculationOpen(true)}
       />
       <SegmentedControl
+        isCompact
         label={t('common.period')}
         options={periodOptions}
         value={period}

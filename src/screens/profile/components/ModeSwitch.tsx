@@ -15,6 +15,7 @@ export function ModeSwitch({ variant }: { variant: 'surface' | 'gradient' }): Re
   const currentMode = useAppSelector(selectMode);
   return (
     <SegmentedControl
+      isCompact
       variant={variant}
       label={t('common.mode')}
       options={OPTIONS}

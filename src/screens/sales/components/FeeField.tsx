@@ -29,6 +29,7 @@ export function FeeField({
     label: t('sales.form.fee'),
     accessory: (
       <SegmentedControl
+        isCompact
         label={t('sales.form.feeType')}
         options={options}
         value={amounts.feeType}
