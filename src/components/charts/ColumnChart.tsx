@@ -6,6 +6,7 @@ import { createStyles } from '../../theme/theme';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { ColumnBars, type ChartBar } from './ColumnBars';
+import { buildValueAxis } from './valueAxis';
 
 const PLOT_HEIGHT = 112;
 const VALUE_LABEL_HEIGHT = 20;
@@ -97,15 +98,15 @@ function listBars(columns: readonly ChartColumn[], selectedKey: string | undefin
 export function ColumnChart({ columns, selectedKey, onSelect }: ColumnChartProps): ReactNode {
   const styles = useStyles();
   const bars = listBars(columns, selectedKey);
-  const maxValue = Math.max(1, ...bars.map(({ value }) => value));
-  const minValue = Math.min(0, ...bars.map(({ value }) => value));
+  const axis = buildValueAxis(bars.map(({ value }) => value));
+  const [minStep, maxStep] = axis.domain;
   const getBarTop = ({ value, total = 0 }: ChartColumn): number =>
-    (PLOT_HEIGHT * (maxValue - Math.max(value, total, 0))) / (maxValue - minValue);
+    (PLOT_HEIGHT * (maxStep - Math.max(value, total, 0) / axis.stepSize)) / (maxStep - minStep);
 
   return (
     <View>
       <View aria-hidden style={styles.plot}>
-        <ColumnBars bars={bars} columnCount={columns.length} valueRange={[minValue, maxValue]} />
+        <ColumnBars bars={bars} columnCount={columns.length} axis={axis} />
       </View>
       <View style={styles.columns}>
         {columns.map(column => {
