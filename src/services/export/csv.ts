@@ -6,6 +6,9 @@ import { formatNumericDate } from '../reports/labels';
 
 /** Without it, Excel reads the file as Windows-1252. */
 const BYTE_ORDER_MARK = '\uFEFF';
+const LINE_END = '\r\n';
+/** About one frame of work without a JIT, so the screen responds between chunks. */
+const CHUNK_ROW_COUNT = 500;
 const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 /** Text that Excel converts to a number or a date. A number keeps only 15 digits, and order ids have 16. */
 const NUMERIC_PATTERN = /^\d[\d.,:/eE+-]*$/;
@@ -26,13 +29,18 @@ export function formatDateCell(date: IsoDate | undefined): string {
   return date === undefined ? '' : formatNumericDate(date);
 }
 
-export function buildCsv<Item>(
+function formatRows(rows: string[][]): string {
+  return Papa.unparse(rows, { delimiter: ';', newline: LINE_END }) + LINE_END;
+}
+
+/** Yields the header, then the rows of `items` in chunks of `CHUNK_ROW_COUNT`. */
+export function* generateCsvChunks<Item>(
   columns: readonly CsvColumn<Item>[],
   items: readonly Item[],
-): string {
-  const rows = [
-    columns.map(([header]) => header),
-    ...items.map(item => columns.map(([, formatCell]) => formatCell(item))),
-  ];
-  return `${BYTE_ORDER_MARK}${Papa.unparse(rows, { delimiter: ';', newline: '\r\n' })}\r\n`;
+): Generator<string> {
+  yield BYTE_ORDER_MARK + formatRows([columns.map(([header]) => header)]);
+  for (let startIndex = 0; startIndex < items.length; startIndex += CHUNK_ROW_COUNT) {
+    const chunkItems = items.slice(startIndex, startIndex + CHUNK_ROW_COUNT);
+    yield formatRows(chunkItems.map(item => columns.map(([, formatCell]) => formatCell(item))));
+  }
 }

@@ -3,7 +3,7 @@ import type { Month } from '../../domain/dates';
 import type { Ledger, RecordByKind, RecordKind } from '../../domain/storedData';
 import type { RecordLists } from '../../domain/totals';
 import { getColumnsByKind, type RecordLookups } from './columns';
-import { buildCsv } from './csv';
+import { generateCsvChunks } from './csv';
 
 /** Leaves out the expenses that refunds generate, so that each refund is in one file only. */
 export function listExportedRecords(ledger: Ledger, months: readonly Month[]): RecordLists {
@@ -15,11 +15,11 @@ export function listExportedRecords(ledger: Ledger, months: readonly Month[]): R
   };
 }
 
-/** Returns one row per record, oldest first. */
-export function buildRecordsCsv<Kind extends RecordKind>(
+/** Yields the chunks of a file with one row per record, oldest first. */
+export function generateRecordsCsv<Kind extends RecordKind>(
   kind: Kind,
   records: readonly RecordByKind[Kind][],
   lookups: RecordLookups,
-): string {
-  return buildCsv(getColumnsByKind(lookups)[kind], sortNewestFirst(records).reverse());
+): Generator<string> {
+  return generateCsvChunks(getColumnsByKind(lookups)[kind], sortNewestFirst(records).reverse());
 }

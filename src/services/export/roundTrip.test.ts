@@ -5,7 +5,7 @@ import { ACTIVITIES } from '../../domain/records';
 import { computeFee } from '../../domain/sale';
 import { parseSalesFile } from '../import/parseSalesFile';
 import { encodeUtf8 } from '../utf8';
-import { buildRecordsCsv } from './recordsCsv';
+import { generateRecordsCsv } from './recordsCsv';
 
 const CHANNEL_NAMES = new Map([
   ['shopee', 'Shopee'],
@@ -66,7 +66,7 @@ function toExpectedOrder(sale) {
 test('imports exported sales with the same values', async () => {
   await fc.assert(
     fc.asyncProperty(fc.array(anySale, { minLength: 1 }), async sales => {
-      const csv = buildRecordsCsv('sales', sales, { channelNames: CHANNEL_NAMES });
+      const csv = [...generateRecordsCsv('sales', sales, { channelNames: CHANNEL_NAMES })].join('');
 
       const { orders } = await parseSalesFile(encodeUtf8(csv));
 

@@ -82,3 +82,12 @@ test.each([
 test('names the file after its records and period', async () => {
   expect((await exportFile('refunds', {}, 'year')).path).toMatch(/\/sobra-devolucoes-2026\.csv$/);
 });
+
+test('writes each record once across chunk boundaries', async () => {
+  const notes = Array.from({ length: 1_001 }, (_, index) => `Retirada ${index}`);
+  const withdrawals = notes.map(note => buildWithdrawal({ note }));
+
+  const { rows } = await exportFile('withdrawals', { withdrawals });
+
+  expect(rows).toEqual(notes.map(note => `14/10/2026;30,00;${note}`));
+});

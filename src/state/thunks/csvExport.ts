@@ -1,7 +1,7 @@
 import { getYear, type Month } from '../../domain/dates';
 import type { RecordKind } from '../../domain/storedData';
 import type { OutgoingFile } from '../../platform/types';
-import { buildRecordsCsv } from '../../services/export/recordsCsv';
+import { generateRecordsCsv } from '../../services/export/recordsCsv';
 import { createCachePath } from '../../services/files/cache';
 import { encodeUtf8 } from '../../services/utf8';
 import { selectChannelNames } from '../selectors/channels';
@@ -31,11 +31,14 @@ export function exportRecords(
       `sobra-${FILE_NAMES[kind]}-${periodName}`,
       'csv',
     );
-    const csv = buildRecordsCsv(kind, selectExportedRecords(state, period, month)[kind], {
+    const chunks = generateRecordsCsv(kind, selectExportedRecords(state, period, month)[kind], {
       channelNames: selectChannelNames(state),
       findSale: refund => findRecord(state.sales, refund.saleId),
     });
-    await fileSystem.writeBytes(path, encodeUtf8(csv));
+    await fileSystem.writeBytes(path, new Uint8Array());
+    for (const chunk of chunks) {
+      await fileSystem.appendBytes(path, encodeUtf8(chunk));
+    }
     return { path, mimeType: 'text/csv' };
   };
 }

@@ -23,7 +23,7 @@ export function useExportDelivery(writeFile: AppThunk<Promise<OutgoingFile>>): E
   const navigation = useStackNavigation();
   const [lastAction, setLastAction] = useState<FileAction | null>(null);
 
-  async function deliverFile(action: FileAction): Promise<void> {
+  async function runFileAction(action: FileAction): Promise<void> {
     const file = await store.dispatch(writeFile);
     // A file that finishes late must open nothing above the lock or another screen.
     if (selectIsLocked(store.getState()) || !navigation.isFocused()) {
@@ -40,7 +40,7 @@ export function useExportDelivery(writeFile: AppThunk<Promise<OutgoingFile>>): E
   const [onAction, isRunning] = useAsyncAction(async (action: FileAction) => {
     setLastAction(action);
     try {
-      await deliverFile(action);
+      await runFileAction(action);
     } catch {
       haptics.triggerFeedback('error');
       presentToast('error', {
