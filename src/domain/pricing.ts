@@ -61,7 +61,7 @@ function findLowestPrice(
   return null;
 }
 
-function quoteChannel(
+function buildQuote(
   costs: UnitCosts,
   channel: Channel,
   marginBasisPoints: number,
@@ -84,7 +84,7 @@ export function buildPriceList(
   channels: readonly Channel[],
   marginBasisPoints: number,
 ): PriceList {
-  const results = channels.map(channel => quoteChannel(costs, channel, marginBasisPoints));
+  const results = channels.map(channel => buildQuote(costs, channel, marginBasisPoints));
   return {
     quotes: results
       .filter(result => 'sale' in result)

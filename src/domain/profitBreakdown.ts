@@ -50,7 +50,10 @@ function collectEntries(key: string, entries: readonly Entry[]): ProfitGroup {
   return createGroup(key, sales, refunds);
 }
 
-function rankGroups(entries: readonly Entry[], getKey: (sale: Sale) => string): ProfitGroup[] {
+function buildSortedGroups(
+  entries: readonly Entry[],
+  getKey: (sale: Sale) => string,
+): ProfitGroup[] {
   return [...groupBy(entries, ({ sale }) => getKey(sale))]
     .map(([key, groupEntries]) => collectEntries(key, groupEntries))
     .sort((first, second) => second.profit - first.profit);
@@ -94,11 +97,11 @@ export function buildProfitBreakdown(
   const knownCostEntries = entries.filter(({ sale }) => !hasMissingCost(sale));
   const missingCostEntries = entries.filter(({ sale }) => hasMissingCost(sale));
   const productNames = mapProductNames(knownCostEntries);
-  const channels = rankGroups(knownCostEntries, sale => sale.channelId ?? '');
+  const channels = buildSortedGroups(knownCostEntries, sale => sale.channelId ?? '');
   const unlinkedRefunds = createGroup('', [], refundsWithoutSale);
   return {
     channels,
-    products: rankGroups(knownCostEntries, sale => productNames.get(sale.description) ?? ''),
+    products: buildSortedGroups(knownCostEntries, sale => productNames.get(sale.description) ?? ''),
     missingCost: collectEntries('', missingCostEntries),
     unlinkedRefunds,
     knownCostTotals: computeTotals(mergeGroups([...channels, unlinkedRefunds])),

@@ -9,10 +9,10 @@ export const insights: Translations['insights'] = {
   profit: 'Profit in {{period}}',
   provisionalProfit: 'Provisional profit in {{period}}',
   comparison: {
-    complete: 'Compared with {{period}}',
-    sameDays: 'Compared with the same days of {{period}}',
+    complete: 'vs. {{period}}',
+    sameDays: 'vs. the same days of {{period}}',
     provisional: 'Enter the missing costs to compare with {{period}}',
-    unrecorded: 'Not enough records from {{period}} to compare',
+    unrecorded: 'Not enough history to compare',
   },
   trend: {
     label: 'Cumulative profit',
@@ -50,7 +50,7 @@ export const insights: Translations['insights'] = {
     otherProducts_one: '{{count}} more item',
     otherProducts_other: '{{count, integer}} more items',
   },
-  marginOf: '{{percent, integer}}% margin',
+  marginOf: '{{percent, integer}}%\u00A0margin',
   beforeCost: 'not yet profit',
   onlyRefunds: 'Refunds only',
   noLosingProduct: 'No product or service lost money in {{period}}.',

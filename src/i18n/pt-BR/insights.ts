@@ -7,10 +7,10 @@ export const insights = {
   profit: 'Lucro de {{period}}',
   provisionalProfit: 'Lucro provisório de {{period}}',
   comparison: {
-    complete: 'Comparado com {{period}}',
-    sameDays: 'Comparado com {{period}} até o mesmo dia',
+    complete: 'vs. {{period}}',
+    sameDays: 'vs. {{period}} até o mesmo dia',
     provisional: 'Informe os custos para comparar com {{period}}',
-    unrecorded: 'Faltam registros de {{period}} para comparar',
+    unrecorded: 'Sem histórico suficiente para comparar',
   },
   trend: {
     label: 'Lucro acumulado',
@@ -48,7 +48,7 @@ export const insights = {
     otherProducts_one: 'Mais {{count}} item',
     otherProducts_other: 'Outros {{count, integer}} itens',
   },
-  marginOf: 'margem {{percent, integer}}%',
+  marginOf: 'margem\u00A0{{percent, integer}}%',
   beforeCost: 'ainda não é lucro',
   onlyRefunds: 'Só devoluções',
   noLosingProduct: 'Nenhum produto ou serviço deu prejuízo em {{period}}.',

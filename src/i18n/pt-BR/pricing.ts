@@ -2,7 +2,7 @@ export const pricing = {
   title: 'Calcular preço',
   subtitle: 'Quanto cobrar para sobrar o que você quer',
   unitCost: 'Custo do produto',
-  margin: 'Margem desejada (%)',
+  margin: 'Sua margem (%)',
   enterCost: 'Comece pelo custo',
   checkMargin: 'Confira a margem',
   marginExplanation:

@@ -22,7 +22,7 @@ test('compares the current month with the same days of the previous one', async 
   await openInsights();
 
   expect(await findHeadline('Profit in October')).toHaveTextContent(
-    /R\$ 50,00.*\+25%Compared with the same days of September/,
+    /R\$ 50,00.*\+25%vs\. the same days of September/,
   );
 });
 
@@ -39,9 +39,7 @@ test('shows a year without comparing it to one that has no records', async () =>
 
   await pressControl('Year', 'radio');
 
-  expect(await findHeadline('Profit in 2026')).toHaveTextContent(
-    /R\$ 590,00Not enough records from 2025/,
-  );
+  expect(await findHeadline('Profit in 2026')).toHaveTextContent(/R\$ 590,00Not enough history/);
 });
 
 test("steps through the cumulative profit with a screen reader's action", async () => {

@@ -30,7 +30,7 @@ export function ChangeLine({ metric, comparison, caption }: ChangeLineProps): Re
   return (
     <View accessible style={styles.line}>
       {percent !== null && <ChangeBadge percent={percent} />}
-      <Text variant="caption" color="tertiary">
+      <Text variant="caption" color="tertiary" style={styles.caption}>
         {caption}
       </Text>
     </View>
@@ -47,4 +47,5 @@ const styles = StyleSheet.create({
     rowGap: SPACING.xs,
     marginTop: SPACING.xs,
   },
+  caption: { flexShrink: 1 },
 });
