@@ -25,7 +25,7 @@ export const backup = {
     required: 'Digite a senha.',
   },
   create: {
-    title: 'Crie uma senha para o backup',
+    title: 'Crie a senha do backup',
     message: 'Seus registros e comprovantes vão para um único arquivo, que só abre com ela.',
     warningTitle: 'Esta senha não pode ser recuperada',
     warning: 'Sem ela, ninguém abre o backup, nem você. Anote em um lugar seguro, fora do celular.',

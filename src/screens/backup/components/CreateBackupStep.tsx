@@ -71,6 +71,12 @@ export function CreateBackupStep({
         title={t('backup.create.title')}
         message={t('backup.create.message')}
       />
+      <Notice
+        tone="amber"
+        icon="key-alert-outline"
+        title={t('backup.create.warningTitle')}
+        message={t('backup.create.warning')}
+      />
       <TextField
         {...inputProps}
         control={control}
@@ -86,12 +92,6 @@ export function CreateBackupStep({
         control={control}
         name="confirmation"
         label={t('backup.passphrase.repeat')}
-      />
-      <Notice
-        tone="amber"
-        icon="key-alert-outline"
-        title={t('backup.create.warningTitle')}
-        message={t('backup.create.warning')}
       />
     </ScrollBody>
   );

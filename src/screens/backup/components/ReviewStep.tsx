@@ -46,12 +46,15 @@ export function ReviewStep({ origin, summary, onConfirm }: ReviewStepProps): Rea
   return (
     <ScrollBody
       footer={
-        <Button
-          variant={hasStoredData ? 'danger' : 'primary'}
-          label={t('backup.restore.submit')}
-          isDisabled={isWordRequired && !hasTypedWord}
-          onPress={handleRestore}
-        />
+        <>
+          {isWordRequired && <TypedConfirmation onChange={setHasTypedWord} />}
+          <Button
+            variant={hasStoredData ? 'danger' : 'primary'}
+            label={t('backup.restore.submit')}
+            isDisabled={isWordRequired && !hasTypedWord}
+            onPress={handleRestore}
+          />
+        </>
       }
     >
       <Headline
@@ -71,7 +74,6 @@ export function ReviewStep({ origin, summary, onConfirm }: ReviewStepProps): Rea
       ) : (
         <Notice tone="blue" message={t('backup.restore.createsPin')} />
       )}
-      {isWordRequired && <TypedConfirmation onChange={setHasTypedWord} />}
     </ScrollBody>
   );
 }
