@@ -2,7 +2,7 @@ import { listRecords } from '../src/domain/collection';
 import type { Bytes } from '../src/platform/types';
 import { readAttachment } from '../src/services/attachments/attachmentFiles';
 import { openBackupFile } from '../src/services/backup/header';
-import { restoreBackup } from '../src/services/backup/restoreBackup';
+import { applyBackup } from '../src/services/backup/applyBackup';
 import { verifyBackup } from '../src/services/backup/verifyBackup';
 import { openDatabase, type Database } from '../src/services/storage/database';
 import { decodeUtf8, encodeUtf8 } from '../src/services/utf8';
@@ -104,7 +104,7 @@ export async function restoreBackupBytes(
   { services, database }: { services: FakeServices; database: Database | null },
   bytes: Bytes,
 ) {
-  await restoreBackup(services, await verifyBackupBytes(services, bytes), { database });
+  await applyBackup(services, await verifyBackupBytes(services, bytes), { database });
 }
 
 /** Returns the stored data, or null when there is none. Each attachment's text replaces its path, which is random. */

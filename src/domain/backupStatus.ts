@@ -4,6 +4,6 @@ import type { BackupStatus } from './records';
 const REMINDER_DAY_COUNT = 30;
 
 /** Returns whether a change that no backup holds is at least `REMINDER_DAY_COUNT` days old. */
-export function isBackupDue({ firstChangeDate }: BackupStatus, today: IsoDate): boolean {
+export function isBackupOutdated({ firstChangeDate }: BackupStatus, today: IsoDate): boolean {
   return firstChangeDate !== undefined && countDays(firstChangeDate, today) >= REMINDER_DAY_COUNT;
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StackScreen } from '../../components/layout/StackScreen';
-import type { CreatedBackup } from '../../services/backup/createBackup';
+import type { CreatedBackup } from '../../services/backup/writeBackup';
 import { PinGate } from '../lock/PinGate';
 import { CreateBackupStep } from './components/CreateBackupStep';
 import { DeliverBackupStep } from './components/DeliverBackupStep';

@@ -29,7 +29,7 @@ const validEntries: Entry[] = [];
 
 const splitLines = (bytes: Bytes) => decodeUtf8(bytes).split(/(?<=\n)/);
 const joinLines = (lines: string[]) => encodeUtf8(lines.join(''));
-const arbitraryIndex = (items: { length: number }) => fc.noBias(fc.nat(items.length - 1));
+const createIndexArbitrary = (items: { length: number }) => fc.noBias(fc.nat(items.length - 1));
 
 beforeAll(async () => {
   target = await createCompleteStore('Target');
@@ -106,19 +106,19 @@ test('accepts the unchanged entries, encrypted again', async () => {
 
 describe('refuses 250 seeded backups, with the data untouched, that have', () => {
   test('a flipped bit', async () => {
-    await expectRefusals(fc.tuple(arbitraryIndex(validBytes), fc.nat(7)), ([index, bit]) =>
+    await expectRefusals(fc.tuple(createIndexArbitrary(validBytes), fc.nat(7)), ([index, bit]) =>
       validBytes.with(index, validBytes[index] ^ (1 << bit)),
     );
   });
 
   test('a flipped bit in the header', async () => {
-    await expectRefusals(fc.tuple(arbitraryIndex(validLines[0]), fc.nat(7)), ([index, bit]) =>
+    await expectRefusals(fc.tuple(createIndexArbitrary(validLines[0]), fc.nat(7)), ([index, bit]) =>
       validBytes.with(index, validBytes[index] ^ (1 << bit)),
     );
   });
 
   test('a truncation', async () => {
-    await expectRefusals(arbitraryIndex(validBytes), length => validBytes.slice(0, length));
+    await expectRefusals(createIndexArbitrary(validBytes), length => validBytes.slice(0, length));
   });
 
   test('reordered frames', async () => {

@@ -15,7 +15,7 @@ import { MAX_ATTACHMENT_BYTES, readAttachment } from '../attachments/attachmentF
 import { openDatabase } from '../storage/database';
 import { eraseAllData } from '../storage/eraseAllData';
 import { openBackupFile } from './header';
-import { restoreBackup } from './restoreBackup';
+import { applyBackup } from './applyBackup';
 import { verifyBackup } from './verifyBackup';
 
 const ATTACHMENT_COUNT = 10;
@@ -72,7 +72,7 @@ beforeAll(async () => {
     TEST_PASSPHRASE,
     createMemoryProbe('verify'),
   );
-  await restoreBackup(services, backup, {
+  await applyBackup(services, backup, {
     database: await openDatabase(services),
     onProgress: createMemoryProbe('restore'),
   });

@@ -20,7 +20,7 @@ import { openDatabase } from '../storage/database';
 import { eraseAllData } from '../storage/eraseAllData';
 import { encodeUtf8 } from '../utf8';
 import { MAX_CHUNK_BYTES } from './frames';
-import { restoreBackup } from './restoreBackup';
+import { applyBackup } from './applyBackup';
 
 async function restoreOnNewDevice(bytes: Uint8Array<ArrayBuffer>) {
   const target = await openStore(createFakeServices());
@@ -189,7 +189,7 @@ describe('device state', () => {
       await exportBackupBytes(await createTestStore()),
     );
 
-    await restoreBackup(services, backup, { database, getCurrentData: store.getState });
+    await applyBackup(services, backup, { database, getCurrentData: store.getState });
 
     expect((await readStoredData(services))?.security).toEqual(store.getState().security);
   });

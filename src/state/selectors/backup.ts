@@ -1,7 +1,7 @@
-import { isBackupDue } from '../../domain/backupStatus';
+import { isBackupOutdated } from '../../domain/backupStatus';
 import type { RootState } from '../rootReducer';
 import { selectToday } from './session';
 
-export function selectIsBackupDue(state: RootState): boolean {
-  return isBackupDue(state.backupStatus, selectToday(state));
+export function selectIsBackupOutdated(state: RootState): boolean {
+  return isBackupOutdated(state.backupStatus, selectToday(state));
 }

@@ -1,8 +1,8 @@
 import {
-  createBackup,
+  writeBackup,
   type BackupOptions,
   type CreatedBackup,
-} from '../../services/backup/createBackup';
+} from '../../services/backup/writeBackup';
 import { selectProfile } from '../selectors/profile';
 import { selectToday } from '../selectors/session';
 import type { AppThunk } from '../store';
@@ -12,7 +12,7 @@ export function exportBackup(options: BackupOptions): AppThunk<Promise<CreatedBa
   return (_dispatch, getState, { services, database }) => {
     const state = getState();
     const data = { ...state, profile: selectProfile(state) };
-    return createBackup(
+    return writeBackup(
       services,
       { data, cipher: database.cipher, today: selectToday(state) },
       options,

@@ -96,7 +96,7 @@ export const tours: Tour[] = [
       await captureState('stored');
 
       await pressControl(page, t('common.back'));
-      await pressControl(page, new RegExp(`^${t('backup.restore.title')}`));
+      await pressControl(page, new RegExp(`^${t('recovery.restore')}`));
       await captureState('restore-pick');
       await pickFile(page, t('backup.restore.pick.submit'), Buffer.from('%PDF-1.7'));
       await captureState('restore-damaged');

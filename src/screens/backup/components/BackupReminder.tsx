@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/ui/Notice';
 import { useAppSelector } from '../../../state/hooks';
-import { selectIsBackupDue } from '../../../state/selectors/backup';
+import { selectIsBackupOutdated } from '../../../state/selectors/backup';
 import { useStackNavigation } from '../../routes';
 
 export function BackupReminder(): ReactNode {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const isDue = useAppSelector(selectIsBackupDue);
+  const isOutdated = useAppSelector(selectIsBackupOutdated);
 
-  if (!isDue) {
+  if (!isOutdated) {
     return null;
   }
   return (

@@ -10,7 +10,7 @@ import { Button } from '../../../components/ui/Button';
 import { IconMessage } from '../../../components/ui/IconMessage';
 import { Notice } from '../../../components/ui/Notice';
 import { isBackupError } from '../../../services/backup/BackupError';
-import type { CreatedBackup } from '../../../services/backup/createBackup';
+import type { CreatedBackup } from '../../../services/backup/writeBackup';
 import { MIN_PASSPHRASE_LENGTH } from '../../../services/backup/passphrase';
 import { useAppDispatch } from '../../../state/hooks';
 import { exportBackup } from '../../../state/thunks/backup';

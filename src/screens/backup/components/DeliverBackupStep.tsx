@@ -9,7 +9,7 @@ import { Button } from '../../../components/ui/Button';
 import { FileActions, type FileAction } from '../../../components/ui/FileActions';
 import { IconMessage } from '../../../components/ui/IconMessage';
 import { useServices } from '../../../platform/ServicesContext';
-import type { CreatedBackup } from '../../../services/backup/createBackup';
+import type { CreatedBackup } from '../../../services/backup/writeBackup';
 import { useAppDispatch } from '../../../state/hooks';
 import { backupSaved } from '../../../state/slices/backupStatus';
 import { commitActions } from '../../../state/thunks/commit';

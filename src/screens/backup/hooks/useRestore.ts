@@ -4,7 +4,7 @@ import { presentToast } from '../../../components/overlays/toast';
 import { useServices } from '../../../platform/ServicesContext';
 import { isBackupError } from '../../../services/backup/BackupError';
 import { openBackupFile, type BackupFile } from '../../../services/backup/header';
-import { restoreBackup } from '../../../services/backup/restoreBackup';
+import { applyBackup } from '../../../services/backup/applyBackup';
 import { verifyBackup, type VerifiedBackup } from '../../../services/backup/verifyBackup';
 import { useAppSession } from '../../../state/AppSessionContext';
 import type { RootState } from '../../../state/rootReducer';
@@ -92,7 +92,7 @@ export function useRestore(getCurrentData?: () => RootState): Restore {
     async replaceData(backup) {
       try {
         await trackProgress(async onProgress => {
-          await restoreBackup(services, backup, { database, getCurrentData, onProgress });
+          await applyBackup(services, backup, { database, getCurrentData, onProgress });
           setStep({ name: 'done', backup });
         });
         services.haptics.triggerFeedback('success');

@@ -41,7 +41,7 @@ export interface CreatedBackup {
   summary: BackupSummary;
 }
 
-async function writeBackupFile(
+async function writeEntries(
   services: BackupServices,
   path: string,
   { data, cipher, today }: BackupSource,
@@ -81,14 +81,14 @@ async function writeBackupFile(
 }
 
 /** Writes a backup into the cache. An unreadable attachment is left out and counted in the summary. */
-export async function createBackup(
+export async function writeBackup(
   services: BackupServices,
   source: BackupSource,
   options: BackupOptions,
 ): Promise<CreatedBackup> {
   const path = await createCachePath(services.fileSystem, `sobra-backup-${source.today}`, 'sobra');
   try {
-    const metadata = await writeBackupFile(services, path, source, options);
+    const metadata = await writeEntries(services, path, source, options);
     return {
       file: { path, mimeType: 'application/octet-stream' },
       summary: summarizeBackup(source.data, metadata),

@@ -47,7 +47,7 @@ async function stageAttachments(
   }
 }
 
-function relinkAttachments(
+function replaceAttachmentPaths(
   refunds: Collection<Refund>,
   stagedPaths: Map<string, string>,
 ): Collection<Refund> {
@@ -63,7 +63,7 @@ function relinkAttachments(
  * Replaces the stored data with `backup` in one commit, after which the app must restart. That launch removes the
  * attachment files that the stored data does not reference: the previous ones, or the staged ones if the commit failed.
  */
-export async function restoreBackup(
+export async function applyBackup(
   services: BackupServices &
     Pick<PlatformServices, 'keyValueStorage' | 'keyStorage' | 'biometrics'>,
   backup: VerifiedBackup,
@@ -76,7 +76,7 @@ export async function restoreBackup(
   const currentData = getCurrentData?.();
   await engine.replace({
     ...backup.data,
-    refunds: relinkAttachments(backup.data.refunds, stagedPaths),
+    refunds: replaceAttachmentPaths(backup.data.refunds, stagedPaths),
     security: currentData?.security ?? null,
     preferences: {
       ...backup.data.preferences,
