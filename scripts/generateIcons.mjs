@@ -14,14 +14,14 @@ const [tile, letter, dot] = ['rect', 'path', 'circle'].map(
   tagName => logo.getElementsByTagName(tagName)[0],
 );
 
-function recolorShape(shape, color) {
+function replaceColor(shape, color) {
   return String(shape).replace(/#[\dA-F]{3,6}/i, color);
 }
 
 const FULL_LOGO = `${tile}${letter}${dot}`;
 const SYMBOL = `${letter}${dot}`;
-const SYMBOL_ON_DARK = `${recolorShape(letter, '#FFFFFF')}${dot}`;
-const WHITE_SYMBOL = recolorShape(letter, '#FFFFFF') + recolorShape(dot, '#FFFFFF');
+const SYMBOL_ON_DARK = `${replaceColor(letter, '#FFFFFF')}${dot}`;
+const WHITE_SYMBOL = replaceColor(letter, '#FFFFFF') + replaceColor(dot, '#FFFFFF');
 
 /** Sizes are in dp. `logoSize` is the side of the logo's tile, whether or not `shapes` has the tile. */
 const ANDROID_IMAGES = [

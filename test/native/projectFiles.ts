@@ -6,10 +6,10 @@ export const readJson = (path: string) => JSON.parse(readText(path));
 
 /** Throws on malformed XML, which the parser only logs by default. */
 export function parseXml(text: string) {
-  const errorHandler = (_level: string, message: string) => {
+  const handleError = (_level: string, message: string) => {
     throw new SyntaxError(message);
   };
-  return new DOMParser({ errorHandler }).parseFromString(text, 'text/xml');
+  return new DOMParser({ errorHandler: handleError }).parseFromString(text, 'text/xml');
 }
 
 export const readXml = (path: string) => parseXml(readText(path));

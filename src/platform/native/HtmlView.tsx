@@ -5,7 +5,7 @@ import type { HtmlViewProps } from '../types';
 export function HtmlView({ html, accessibilityLabel }: HtmlViewProps): ReactNode {
   // The system can end the web process in the background, which leaves the view blank.
   const [mountCount, setMountCount] = useState(0);
-  const remountView = (): void => setMountCount(count => count + 1);
+  const resetView = (): void => setMountCount(count => count + 1);
 
   return (
     <WebView
@@ -19,8 +19,8 @@ export function HtmlView({ html, accessibilityLabel }: HtmlViewProps): ReactNode
       cacheEnabled={false}
       allowsLinkPreview={false}
       dataDetectorTypes={['none']}
-      onContentProcessDidTerminate={remountView}
-      onRenderProcessGone={remountView}
+      onContentProcessDidTerminate={resetView}
+      onRenderProcessGone={resetView}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import type { ComponentType } from 'react';
 import { Platform } from 'react-native';
-import type { PlatformServices } from '../types';
+import type { PlatformServices, SheetTextInputProps } from '../types';
 import { AndroidDatePicker } from './AndroidDatePicker';
 import { appearance } from './appearance';
 import { biometrics } from './biometrics';
@@ -42,6 +43,6 @@ export function createNativeServices(): PlatformServices {
     DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
     HtmlView,
     // The library types the ref as possibly undefined.
-    SheetTextInput: BottomSheetTextInput as PlatformServices['SheetTextInput'],
+    SheetTextInput: BottomSheetTextInput as ComponentType<SheetTextInputProps>,
   };
 }

@@ -11,7 +11,7 @@ import { Platform } from 'react-native';
 import { v4 as generateUuid } from 'uuid';
 import type { OutgoingFile, PickedFile } from '../types';
 import { hasErrorCode } from './errorCode';
-import { fileSystem, relocateFile, removeMatchingEntries } from './fileSystem';
+import { fileSystem, moveFileWithOverwrite, removeMatchingEntries } from './fileSystem';
 import { getFileName, toFileUri, toPath } from './paths';
 
 /** iOS takes uniform type identifiers and ignores MIME types. */
@@ -39,7 +39,7 @@ async function copyToCache({ uri, size }: DocumentPickerResponse): Promise<strin
   });
 
   if (copy.status === 'success') {
-    await relocateFile(toPath(copy.localUri), path);
+    await moveFileWithOverwrite(toPath(copy.localUri), path);
   } else if (size === 0) {
     // Android refuses to copy an empty file; the caller has its own message for one.
     await fileSystem.writeBytes(path, new Uint8Array());

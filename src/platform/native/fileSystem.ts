@@ -70,7 +70,7 @@ async function removePath(path: string): Promise<void> {
 }
 
 /** Moves a file to `targetPath`, creating its directory and replacing any existing file. */
-export async function relocateFile(sourcePath: string, targetPath: string): Promise<void> {
+export async function moveFileWithOverwrite(sourcePath: string, targetPath: string): Promise<void> {
   await createDirectory(getParentDirectory(targetPath));
   await removePath(targetPath);
   await moveFile(sourcePath, targetPath);

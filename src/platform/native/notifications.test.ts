@@ -1,4 +1,6 @@
 import notifee, { AlarmType, AuthorizationStatus, TriggerType } from '@notifee/react-native';
+import validateNotification from '@notifee/react-native/dist/validators/validateNotification';
+import validateTrigger from '@notifee/react-native/dist/validators/validateTrigger';
 import { Linking, Platform } from 'react-native';
 import { notifications } from './notifications';
 
@@ -75,6 +77,14 @@ test('schedules with an inexact alarm', async () => {
     timestamp: FUTURE_DATE.getTime(),
     alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
   });
+});
+
+test("passes the library's validation", async () => {
+  await notifications.replaceScheduled([buildReminder('first')]);
+  const [notification, trigger] = notifee.createTriggerNotification.mock.lastCall;
+
+  expect(validateNotification(notification)).toMatchObject({ id: 'first' });
+  expect(validateTrigger(trigger)).toMatchObject(trigger);
 });
 
 test('skips a reminder whose time has passed', async () => {

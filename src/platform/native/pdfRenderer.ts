@@ -2,7 +2,7 @@ import { TemporaryDirectoryPath } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 import { generatePDF, type PDFOptions, type PDFResult } from 'react-native-html-to-pdf';
 import type { PdfRenderer } from '../types';
-import { fileSystem, relocateFile, removeMatchingEntries } from './fileSystem';
+import { fileSystem, moveFileWithOverwrite, removeMatchingEntries } from './fileSystem';
 import { createTaskQueue } from './taskQueue';
 
 const A4_POINTS = { width: 595, height: 842 };
@@ -52,7 +52,7 @@ async function writePdf(html: string, outputPath: string): Promise<void> {
     if ((await fileSystem.getSize(filePath)) === 0) {
       throw new Error(`generatePDF wrote 0 bytes to ${filePath}`);
     }
-    await relocateFile(filePath, outputPath);
+    await moveFileWithOverwrite(filePath, outputPath);
   } finally {
     await removeTemporaryPdfs();
   }
