@@ -1,8 +1,15 @@
+import { CHANNEL_IDS } from '../channel';
 import type { IsoDate } from '../dates';
 import { sumBy, type Cents } from '../money';
 import type { Activity, ImportedValues, Sale } from '../records';
 
 export type ImportSource = 'mercadoLivre' | 'shopee' | 'cardTerminal' | 'sobra' | 'spreadsheet';
+
+export const SOURCE_CHANNEL_IDS: Partial<Record<ImportSource, string>> = {
+  mercadoLivre: CHANNEL_IDS.mercadoLivre,
+  shopee: CHANNEL_IDS.shopee,
+  cardTerminal: CHANNEL_IDS.cardTerminal,
+};
 
 /** Only `sale` is revenue. */
 export type OrderOutcome = 'sale' | 'cancelled' | 'returned' | 'skipped' | 'needsReview';
@@ -86,6 +93,10 @@ export interface OrderLine {
 
 export function isRefunded({ outcome }: Classification): boolean {
   return outcome === 'cancelled' || outcome === 'returned';
+}
+
+export function getOrderDescription({ items }: Order): string {
+  return items.map(item => item.description).join(' + ');
 }
 
 /** Splits `total` in proportion to `weights`, with the remainder on the last share. */

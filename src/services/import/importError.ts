@@ -3,6 +3,7 @@ import type { Row, TableLayout } from './types';
 
 export type ImportErrorCode =
   | 'cancelled'
+  | 'unreadable'
   | 'empty'
   | 'fileTooLarge'
   | 'contentTooLarge'

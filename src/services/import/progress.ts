@@ -10,12 +10,16 @@ const TIME_SLICE_MS = 50;
 /** Awaited between units of work. It lets the screen update, and rejects after cancellation. */
 export type ProgressReporter = (fraction: number) => Promise<void>;
 
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, 0));
+}
+
 export function createProgressReporter({ signal, onProgress }: ParseOptions): ProgressReporter {
   let sliceStartTime = -Infinity;
   return async fraction => {
     if (performance.now() - sliceStartTime >= TIME_SLICE_MS) {
       onProgress?.(fraction);
-      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       sliceStartTime = performance.now();
     }
     if (signal?.aborted) {

@@ -1,6 +1,6 @@
 import { readText } from './cells/cellText';
 import type { Table } from './table';
-import type { Choice, Question, QuestionKind, ReadingChoices, Row } from './types';
+import type { Choice, Question, QuestionKind, QuestionOfKind, ReadingChoices, Row } from './types';
 
 export interface QuestionLog extends Pick<ReadingChoices, 'answers'> {
   unanswered: Question[];
@@ -9,11 +9,11 @@ export interface QuestionLog extends Pick<ReadingChoices, 'answers'> {
 /** Returns the owner's answer. Without one, it logs `question` and returns its first choice. */
 export function askQuestion<Kind extends QuestionKind>(
   log: QuestionLog,
-  question: Question<Kind>,
+  question: QuestionOfKind<Kind>,
 ): Choice<Kind> {
   const answer = question.choices.find(choice => choice === log.answers?.[question.id]);
   if (answer === undefined) {
-    log.unanswered.push(question);
+    log.unanswered.push(question as Question);
   }
   return answer ?? question.choices[0];
 }
@@ -24,7 +24,7 @@ export function askAboutCell<Kind extends QuestionKind>(
   row: Row,
   columnIndex: number | undefined,
   kind: Kind,
-  choices: Question<Kind>['choices'],
+  choices: QuestionOfKind<Kind>['choices'],
 ): Choice<Kind> {
   return askQuestion(table.questionLog, {
     id: `${kind}-${columnIndex}`,

@@ -63,7 +63,7 @@ export type QuestionKind = keyof ChoiceByKind;
 export type Choice<Kind extends QuestionKind> = ChoiceByKind[Kind];
 
 /** Something that the file's content leaves ambiguous. */
-export interface Question<Kind extends QuestionKind = QuestionKind> {
+export interface QuestionOfKind<Kind extends QuestionKind> {
   id: string;
   kind: Kind;
   /** The most likely choice comes first. */
@@ -71,6 +71,8 @@ export interface Question<Kind extends QuestionKind = QuestionKind> {
   /** The first cell that can be read in both ways. */
   example?: { columnName: string; rowNumber: number; cellText: string };
 }
+
+export type Question = { [Kind in QuestionKind]: QuestionOfKind<Kind> }[QuestionKind];
 
 /** The owner's corrections to how a file is read. */
 export interface ReadingChoices {

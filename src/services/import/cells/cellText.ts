@@ -2,17 +2,20 @@ import { normalizeText } from '../../../domain/text';
 import type { Cell, ColumnMapping, Row } from '../types';
 
 /** What exports and people write in a cell that has no value. */
-const BLANK_TEXTS = new Set(['-', '--', '–', '—', "'-", 'R$ -', 'N/A', 'n/a', 'NULL', 'null']);
+const BLANK_TEXTS = new Set(['-', '--', '–', '—', 'R$ -', 'N/A', 'n/a', 'NULL', 'null']);
 /** An apostrophe keeps a spreadsheet from reading text as a formula or a number. */
 const TEXT_MARKER_PATTERN = /^'(?=[=+\-@\d\s])/;
 
-/** Returns an empty string for a blank cell and for `columnIndex` undefined. */
-export function readText(row: Row, columnIndex: number | undefined): string {
+/** Returns an empty string for `columnIndex` undefined. */
+export function readVerbatimText(row: Row, columnIndex: number | undefined): string {
   const text = columnIndex === undefined ? '' : String(row.cells[columnIndex] ?? '');
-  if (BLANK_TEXTS.has(text)) {
-    return '';
-  }
   return text[0] === "'" ? text.replace(TEXT_MARKER_PATTERN, '') : text;
+}
+
+/** Returns an empty string for a cell that stands for no value. */
+export function readText(row: Row, columnIndex: number | undefined): string {
+  const text = readVerbatimText(row, columnIndex);
+  return BLANK_TEXTS.has(text) ? '' : text;
 }
 
 /** Returns undefined for a blank id, and for a long one that a spreadsheet rounded to `2,0001E+15`. */

@@ -1,5 +1,5 @@
 import { isRefunded, type Classification, type Order } from '../../../domain/import/order';
-import { readOrderId, readText } from '../cells/cellText';
+import { readOrderId, readText, readVerbatimText } from '../cells/cellText';
 import { createDateReader, readQuantity } from '../cells/columnReaders';
 import { RowError } from '../importError';
 import type { OrderReader, RowGroup, Table } from '../table';
@@ -68,7 +68,7 @@ export function createGenericReader(
       payoutCents: isPaid ? payout : 0,
       items: [
         {
-          description: readText(row, mapping.description),
+          description: readVerbatimText(row, mapping.description),
           quantity,
           subtotalCents: gross,
           unitCostCents: unitCost,

@@ -71,7 +71,8 @@ export function listDataRows(table: Table, mapping: ColumnMapping<'date' | 'gros
   return table.rows.filter(row => {
     const filledCells = row.cells.filter(Boolean);
     const isNote = filledCells.length <= 1 && readText(row, mapping.gross) === '';
-    const isTotal = TOTAL_LABEL_PATTERN.test(String(filledCells[0]));
-    return !(isNote || isTotal) || isDateText(readText(row, mapping.date));
+    const dateText = readText(row, mapping.date);
+    const isTotal = TOTAL_LABEL_PATTERN.test(dateText || String(filledCells[0]));
+    return !(isNote || isTotal) || isDateText(dateText);
   });
 }
