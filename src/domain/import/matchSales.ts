@@ -1,7 +1,7 @@
 import { groupBy } from '../collection';
 import { getMonth } from '../dates';
 import type { ImportedValues, Sale } from '../records';
-import { createCachedNormalizer } from './cachedNormalizer';
+import { createCachedNormalizer } from './memoizeByText';
 import { SOURCE_CHANNEL_IDS, type ImportSource, type OrderLine } from './order';
 
 /** What identifies a sale or an order line. */

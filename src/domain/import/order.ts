@@ -102,7 +102,7 @@ export function getOrderDescription({ items }: Order): string {
 /** Splits `total` in proportion to `weights`, with the remainder on the last share. */
 function prorateCents(total: Cents, weights: readonly number[]): Cents[] {
   const totalWeight = sumBy(weights, weight => weight);
-  // `|| 0` turns negative zero into zero.
+  // `|| 0` turns negative zero, and the NaN of a zero `totalWeight`, into zero.
   const shares = weights
     .slice(0, -1)
     .map(weight => Math.trunc((total * weight) / totalWeight) || 0);
@@ -111,6 +111,9 @@ function prorateCents(total: Cents, weights: readonly number[]): Cents[] {
 
 /** A sale's gross value is positive, so a free item takes one cent from the most expensive one. */
 function prorateGross({ grossCents, items }: Order): Cents[] {
+  if (grossCents === 0) {
+    return items.map(() => 0);
+  }
   const hasPrices = items.some(item => item.subtotalCents > 0);
   const shares = prorateCents(
     grossCents,

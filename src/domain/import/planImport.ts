@@ -41,6 +41,7 @@ export interface SaleChange extends StoredMatch {
 export interface PlannedOrder {
   order: Order;
   category: OrderCategory;
+  lines: readonly OrderLine[];
   /** The lines that become new sales. */
   addedLines: readonly OrderLine[];
   changes: readonly SaleChange[];
@@ -91,7 +92,7 @@ function planOrder(
     addedLines: readonly OrderLine[] = [],
     changes: readonly SaleChange[] = [],
   ): PlannedOrder {
-    return { order, category, addedLines, changes, storedSale };
+    return { order, category, lines, addedLines, changes, storedSale };
   }
 
   if (order.outcome === 'skipped') {

@@ -4,7 +4,7 @@ import { sumBy, type Cents } from '../money';
 import type { StoredData } from '../storedData';
 import { sumBreakdown } from '../tax/revenue';
 import type { SaleDefaults } from './importRecords';
-import type { OrderLine } from './order';
+import { getOrderDescription, isRefunded, type OrderLine } from './order';
 import {
   listAddedLines,
   listSaleChanges,
@@ -13,11 +13,20 @@ import {
   type PlannedOrder,
 } from './planImport';
 
+/** One row of the review's lists. */
+export interface ReviewEntry {
+  id: string;
+  plannedOrder: PlannedOrder;
+  description: string;
+  grossValue: Cents;
+}
+
 export interface PlanSummary {
-  ordersByCategory: ReadonlyMap<OrderCategory, readonly PlannedOrder[]>;
+  entriesByCategory: ReadonlyMap<OrderCategory, readonly ReviewEntry[]>;
   /** Undefined when no order could be read. */
   period?: { firstDate: IsoDate; lastDate: IsoDate };
-  newOrderCount: number;
+  newSaleCount: number;
+  newRefundCount: number;
   newRevenue: Cents;
   /** The fees and shipping of `newRevenue`. */
   newCharges: Cents;
@@ -43,20 +52,42 @@ function sumGrossValues(lines: readonly OrderLine[]): Cents {
   return sumBy(lines, ({ values }) => values.grossValue);
 }
 
+/** Sales are counted as the sales list shows them, one for each product. Any other order is one entry. */
+function listReviewEntries(plannedOrder: PlannedOrder): ReviewEntry[] {
+  const { order, category, lines } = plannedOrder;
+  const parts =
+    order.outcome === 'sale' && category !== 'changed'
+      ? lines.map(line => line.values)
+      : [{ description: getOrderDescription(order), grossValue: order.grossCents }];
+  return parts.map(({ description, grossValue }, index) => ({
+    id: `${order.rowNumber}-${index}`,
+    plannedOrder,
+    description,
+    grossValue,
+  }));
+}
+
 export function summarizePlan(plan: ImportPlan): PlanSummary {
-  const ordersByCategory = groupBy(plan.orders, order => order.category);
+  const entriesByCategory = groupBy(
+    plan.orders.flatMap(listReviewEntries),
+    entry => entry.plannedOrder.category,
+  );
   const dates = [...new Set(plan.orders.map(({ order }) => order.date))].sort();
   const [firstDate] = dates;
   const addedLines = listAddedLines(plan);
+  const changes = listSaleChanges(plan);
   const revenueLines = listRevenueLines(plan);
   return {
-    ordersByCategory,
+    entriesByCategory,
     period: firstDate ? { firstDate, lastDate: dates.at(-1) ?? firstDate } : undefined,
-    newOrderCount: ordersByCategory.get('new')?.length ?? 0,
+    newSaleCount: entriesByCategory.get('new')?.length ?? 0,
+    newRefundCount:
+      addedLines.filter(({ order }) => isRefunded(order)).length +
+      changes.filter(change => change.addsRefund).length,
     newRevenue: sumGrossValues(revenueLines),
     newCharges: sumBy(revenueLines, ({ values }) => values.feeValue + values.shipping),
-    hasChanges: addedLines.length + listSaleChanges(plan).length > 0,
-    pendingCount: plan.problems.length + (ordersByCategory.get('needsReview')?.length ?? 0),
+    hasChanges: addedLines.length + changes.length > 0,
+    pendingCount: plan.problems.length + (entriesByCategory.get('needsReview')?.length ?? 0),
     unstatedFields: (['activity', 'hasInvoice'] as const).filter(field =>
       addedLines.some(({ order }) => order[field] === undefined),
     ),

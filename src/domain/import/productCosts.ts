@@ -2,7 +2,7 @@
 import { groupBy } from '../collection';
 import { applyBasisPoints, sumBy, type Cents } from '../money';
 import type { Sale } from '../records';
-import { createCachedNormalizer } from './cachedNormalizer';
+import { createCachedNormalizer } from './memoizeByText';
 
 type CostlessSale = Pick<Sale, 'description' | 'quantity' | 'grossValue'>;
 

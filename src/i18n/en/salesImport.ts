@@ -9,6 +9,7 @@ export const salesImport: Translations['salesImport'] = {
   reading: 'Reading the file',
   saving: 'Saving the sales',
   row: 'Row {{rowNumber}}',
+  order: 'Order {{id}}',
   unnamedSale: 'Sale',
   start: {
     title: 'Bring in a month at once',
@@ -307,7 +308,7 @@ export const salesImport: Translations['salesImport'] = {
     unnamed_one: '{{count}} sale with no product',
     unnamed_other: '{{count, integer}} sales with no product',
     unnamedHint: 'How much of the price is usually cost? If none, use 0.',
-    percent: 'Cost (% of sale)',
+    percent: 'Cost in %',
     search: 'Search products',
     noMatches: 'No product has that name',
     showMore_one: 'Show more ({{count}} left)',
@@ -317,7 +318,7 @@ export const salesImport: Translations['salesImport'] = {
     saved_other: 'Cost saved on {{count, integer}} sales',
     complete: {
       title: 'Every sale has its cost',
-      message: 'Your profit and what is free to withdraw now include them.',
+      message: 'Your profit and what is free to withdraw are no longer provisional.',
     },
   },
   done: {
@@ -325,6 +326,8 @@ export const salesImport: Translations['salesImport'] = {
     imported_other: '{{count, integer}} sales imported',
     updated: 'Sales updated',
     message: 'Your profit, treasury and limit are up to date.',
+    refunds_one: '{{count}} return or cancellation was recorded too.',
+    refunds_other: '{{count, integer}} returns or cancellations were recorded too.',
     pending_one: '**{{count}} row was left out.** Tap to check it.',
     pending_other: '**{{count, integer}} rows were left out.** Tap to check them.',
     viewSales: 'View sales',

@@ -7,6 +7,7 @@ export const salesImport = {
   reading: 'Lendo o arquivo',
   saving: 'Salvando as vendas',
   row: 'Linha {{rowNumber}}',
+  order: 'Pedido {{id}}',
   unnamedSale: 'Venda',
   start: {
     title: 'Traga o mês de uma vez',
@@ -306,7 +307,7 @@ export const salesImport = {
     unnamed_one: '{{count}} venda sem produto',
     unnamed_other: '{{count, integer}} vendas sem produto',
     unnamedHint: 'Quanto do preço costuma ser custo? Se nada, use 0.',
-    percent: 'Custo (% da venda)',
+    percent: 'Custo em %',
     search: 'Buscar produto',
     noMatches: 'Nenhum produto com esse nome',
     showMore_one: 'Mostrar mais (falta {{count}})',
@@ -316,7 +317,7 @@ export const salesImport = {
     saved_other: 'Custo salvo em {{count, integer}} vendas',
     complete: {
       title: 'Todas as vendas têm custo',
-      message: 'O lucro e o valor livre para retirar já contam com eles.',
+      message: 'O lucro e o valor livre para retirar deixaram de ser provisórios.',
     },
   },
   done: {
@@ -324,6 +325,8 @@ export const salesImport = {
     imported_other: '{{count, integer}} vendas importadas',
     updated: 'Vendas atualizadas',
     message: 'O lucro, o caixa e o limite já estão em dia.',
+    refunds_one: 'Entrou também {{count}} devolução ou cancelamento.',
+    refunds_other: 'Entraram também {{count, integer}} devoluções ou cancelamentos.',
     pending_one: '**{{count}} linha ficou de fora.** Toque para conferir.',
     pending_other: '**{{count, integer}} linhas ficaram de fora.** Toque para conferir.',
     viewSales: 'Ver vendas',

@@ -1,18 +1,18 @@
 import { screen } from '@testing-library/react-native';
-import { generateMercadoLivreExport } from '../../../bench/generateMercadoLivreExport';
 import { fillField, openTab, pressControl, pressInSheet, submitForm } from '../../../test/actions';
 import { buildSale, type DataOverrides } from '../../../test/builders';
-import type { FakeServices } from '../../../test/fakes/services';
+import { createFakeServices, type FakeServices } from '../../../test/fakes/services';
 import { buildCsv, readImportFixture } from '../../../test/importFiles';
 import { renderApp } from '../../../test/renderApp';
 import { openStore } from '../../../test/store';
 import { listRecords } from '../../domain/collection';
 import { createEmptyBreakdown } from '../../domain/tax/revenue';
+import * as parser from '../../services/import/parseSalesFile';
 
 const ONE_SALE = buildCsv(['Data;Produto;Valor', '13/10/2026;Capa;100,00']);
 
 async function openFile(bytes: Uint8Array, data?: DataOverrides) {
-  const services = await renderApp(data);
+  const services = await renderApp(data, createFakeServices({ today: '2026-12-31' }));
   services.documents.enqueuePick('vendas.bin', bytes);
   await pressControl('Import');
   await pressControl('Choose a file');
@@ -70,10 +70,12 @@ test('saves nothing and keeps no copy of the file during the review', async () =
 });
 
 test('returns to the start when reading is cancelled', async () => {
-  await openFile(generateMercadoLivreExport(2_000));
+  const parseSpy = jest.spyOn(parser, 'parseSalesFile').mockReturnValueOnce(new Promise(() => {}));
+  await openFile(ONE_SALE);
 
   await pressControl('Cancel');
 
+  expect(parseSpy.mock.lastCall![1]!.signal!.aborted).toBe(true);
   expect(await screen.findByRole('button', { name: 'Choose a file' })).toBeOnTheScreen();
 });
 

@@ -141,11 +141,6 @@ describe('refusals', () => {
     ],
     ['a file over 20 MB', 'fileTooLarge', () => new Uint8Array(MAX_FILE_BYTES + 1)],
     [
-      'a workbook over 100 MB inflated',
-      'contentTooLarge',
-      () => declareLastEntrySize(SMALL_WORKBOOK, MAX_INFLATED_BYTES),
-    ],
-    [
       '50,001 rows',
       'tooManyRows',
       () => buildCsv(['Data;Valor', ...Array(50_001).fill('16/05/26;1')]),
@@ -154,15 +149,22 @@ describe('refusals', () => {
     await expect(parseSalesFile(buildFile())).rejects.toMatchObject({ code });
   });
 
-  test('stops inflating at 100 MB when the declared size is false', async () => {
-    const entries = {
-      ...unzipSync(SMALL_WORKBOOK),
-      'xl/worksheets/sheet1.xml': new Uint8Array(MAX_INFLATED_BYTES).fill(32),
-    };
+  describe('a workbook over 100 MB inflated', () => {
+    const sheet = new Uint8Array(MAX_INFLATED_BYTES).fill(32);
+    const archive = zipSync(
+      { ...unzipSync(SMALL_WORKBOOK), 'xl/worksheets/sheet1.xml': sheet },
+      { level: 1 },
+    );
 
-    await expect(
-      parseSalesFile(declareLastEntrySize(zipSync(entries, { level: 1 }), 100)),
-    ).rejects.toMatchObject({ code: 'contentTooLarge' });
+    test('is refused by its declared size', async () => {
+      await expect(parseSalesFile(archive)).rejects.toMatchObject({ code: 'contentTooLarge' });
+    });
+
+    test('is refused while inflating when it declares a false size', async () => {
+      await expect(parseSalesFile(declareLastEntrySize(archive, 100))).rejects.toMatchObject({
+        code: 'contentTooLarge',
+      });
+    });
   });
 
   test('names the row of a quote that would swallow later rows', async () => {

@@ -1,4 +1,4 @@
-import { createCachedNormalizer } from '../../domain/import/cachedNormalizer';
+import { createCachedNormalizer } from '../../domain/import/memoizeByText';
 import type { ImportSource, Order } from '../../domain/import/order';
 import { normalizeHeader, readText } from './cells/cellText';
 import { isDateText } from './cells/dateText';

@@ -34,7 +34,7 @@ export const tours: Tour[] = [
         readImportFixture('mercado-livre-sales.xlsx'),
         'Vendas_BR_Mercado_Livre_2026-03-25.xlsx',
       );
-      await getControl(page, t('salesImport.review.import', { count: 9 })).waitFor();
+      await getControl(page, t('salesImport.review.import', { count: 10 })).waitFor();
       await captureState('review');
       await pressRow(page, t('salesImport.categories.refunded.count', { count: 2 }));
       await captureState('refunded');
@@ -43,12 +43,13 @@ export const tours: Tour[] = [
       await captureState('needs-review');
       await pressControl(page, t('common.back'));
       await fillField(page, /Jogo de Xícaras/, '84,00');
+      await scrollScreen(page, 400);
       await captureState('costs');
-      await pressControl(page, t('salesImport.review.import', { count: 9 }));
+      await pressControl(page, t('salesImport.review.import', { count: 10 }));
       await getControl(page, t('salesImport.done.viewSales')).waitFor();
       await captureState('done');
       await pressControl(page, /Falta o custo|have no cost/);
-      await fillField(page, /Tábua de Corte/, '9.999.999,99');
+      await fillField(page, /Vaso de Cerâmica/, '9.999.999,99');
       await captureState('missing-costs');
       for (const field of await page.getByRole('textbox').all()) {
         await field.fill('20,00');

@@ -6,40 +6,43 @@ import { ListRow } from '../../../components/lists/ListRow';
 import { SectionTitle } from '../../../components/lists/SectionTitle';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { buildSaleDraft, type SaleDefaults } from '../../../domain/import/importRecords';
-import { getOrderDescription, type RowProblem } from '../../../domain/import/order';
+import type { RowProblem } from '../../../domain/import/order';
 import type { ImportPlan, PlannedOrder } from '../../../domain/import/planImport';
+import type { PlanSummary, ReviewEntry } from '../../../domain/import/planSummary';
 import { formatMoney } from '../../../i18n/formatters';
 import { useDateFormat } from '../../../i18n/useDateFormat';
 import { useStackNavigation } from '../../routes';
 import { describeOrder, describeProblem } from '../describeEntries';
 import { REVIEW_CATEGORY_ICONS, type ReviewCategory } from '../importIcons';
 
-type Entry = { id: string } & (PlannedOrder | RowProblem);
-
-function listEntries(plan: ImportPlan, category: ReviewCategory): Entry[] {
-  const entries =
-    category === 'problems'
-      ? plan.problems
-      : plan.orders.filter(order => order.category === category);
-  return entries.map((entry, index) => ({ ...entry, id: String(index) }));
-}
+type Entry = ReviewEntry | (RowProblem & { id: string });
 
 interface CategoryListProps {
   category: ReviewCategory;
   plan: ImportPlan;
+  summary: PlanSummary;
   defaults: SaleDefaults;
   onBack(): void;
 }
 
 /** The orders or problem rows behind one line of the review. */
-export function CategoryList({ category, plan, defaults, onBack }: CategoryListProps): ReactNode {
+export function CategoryList({
+  category,
+  plan,
+  summary,
+  defaults,
+  onBack,
+}: CategoryListProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useDateFormat();
   const navigation = useStackNavigation();
   const groups = useMemo(() => {
-    const entries = listEntries(plan, category);
+    const entries: readonly Entry[] =
+      category === 'problems'
+        ? plan.problems.map((problem, index) => ({ ...problem, id: String(index) }))
+        : (summary.entriesByCategory.get(category) ?? []);
     return new Map(entries.length > 0 ? [[category, entries]] : []);
-  }, [plan, category]);
+  }, [plan, summary, category]);
 
   function openSaleForm({ order, storedSale }: PlannedOrder): void {
     navigation.navigate(
@@ -50,15 +53,20 @@ export function CategoryList({ category, plan, defaults, onBack }: CategoryListP
     );
   }
 
-  function renderOrder(plannedOrder: PlannedOrder): ReactNode {
+  function renderOrder({ plannedOrder, description, grossValue }: ReviewEntry): ReactNode {
     const { order } = plannedOrder;
     const location = `${formatDate(order.date, 'numeric')} · ${t('salesImport.row', { rowNumber: order.rowNumber })}`;
     const canOpen = category === 'needsReview';
+    const orderNumber =
+      canOpen && order.externalId && t('salesImport.order', { id: order.externalId });
     return (
       <ListRow
-        title={getOrderDescription(order) || t('salesImport.unnamedSale')}
-        subtitle={[location, describeOrder(plannedOrder, t)].filter(Boolean).join('\n')}
-        value={order.grossCents === 0 ? undefined : formatMoney(order.grossCents)}
+        {...REVIEW_CATEGORY_ICONS[category]}
+        title={description || t('salesImport.unnamedSale')}
+        subtitle={[location, orderNumber, describeOrder(plannedOrder, t)]
+          .filter(Boolean)
+          .join('\n')}
+        value={grossValue === 0 ? undefined : formatMoney(grossValue)}
         hasChevron={canOpen}
         onPress={canOpen ? () => openSaleForm(plannedOrder) : undefined}
       />
@@ -96,7 +104,7 @@ export function CategoryList({ category, plan, defaults, onBack }: CategoryListP
             title={t(`salesImport.categories.${category}.count`, { count: entries.length })}
           />
         )}
-        renderRow={entry => ('order' in entry ? renderOrder(entry) : renderProblem(entry))}
+        renderRow={entry => ('plannedOrder' in entry ? renderOrder(entry) : renderProblem(entry))}
       />
     </StackScreen>
   );

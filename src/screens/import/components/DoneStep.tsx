@@ -31,7 +31,7 @@ export function DoneStep({
   const navigation = useStackNavigation();
   const missingCostCount = useAppSelector(selectMissingCostCount);
   const hasWriteError = useAppSelector(state => state.session.hasWriteError);
-  const { newOrderCount, pendingCount, period } = summary;
+  const { newSaleCount, newRefundCount, pendingCount, period } = summary;
 
   function openSales(): void {
     navigation.popTo('Tabs', {
@@ -60,11 +60,15 @@ export function DoneStep({
             icon="check"
             tone="green"
             title={
-              newOrderCount > 0
-                ? t('salesImport.done.imported', { count: newOrderCount })
+              newSaleCount > 0
+                ? t('salesImport.done.imported', { count: newSaleCount })
                 : t('salesImport.done.updated')
             }
-            message={t('salesImport.done.message')}
+            message={
+              newRefundCount > 0
+                ? t('salesImport.done.refunds', { count: newRefundCount })
+                : t('salesImport.done.message')
+            }
           />
         )}
         <NewSalesTiles summary={summary} />

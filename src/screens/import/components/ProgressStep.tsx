@@ -7,6 +7,7 @@ import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { IconMessage } from '../../../components/ui/IconMessage';
 import { ProgressBar } from '../../../components/ui/ProgressBar';
+import { Text } from '../../../components/ui/Text';
 import { useTheme } from '../../../theme/theme';
 
 interface ProgressStepProps {
@@ -33,7 +34,12 @@ export function ProgressStep({ fileName, progress, onCancel }: ProgressStepProps
           {progress === undefined ? (
             <ActivityIndicator aria-label={title} color={colors.primary} />
           ) : (
-            <ProgressBar label={title} fraction={progress} />
+            <>
+              <ProgressBar label={title} fraction={progress} />
+              <Text aria-hidden isTabular variant="label" color="secondary" align="center">
+                {Math.round(progress * 100)}%
+              </Text>
+            </>
           )}
         </Card>
       </ScrollBody>

@@ -63,6 +63,7 @@ export function ReviewStep({
       <CategoryList
         category={openCategory}
         plan={plan}
+        summary={summary}
         defaults={defaults}
         onBack={() => setOpenCategory(undefined)}
       />
@@ -70,8 +71,8 @@ export function ReviewStep({
   }
 
   const importLabel =
-    summary.newOrderCount > 0
-      ? t('salesImport.review.import', { count: summary.newOrderCount })
+    summary.newSaleCount > 0
+      ? t('salesImport.review.import', { count: summary.newSaleCount })
       : t('salesImport.review.saveChanges');
   const footer = summary.hasChanges ? (
     <Button label={importLabel} onPress={importSales} />
@@ -82,7 +83,7 @@ export function ReviewStep({
   return (
     <StackScreen
       title={t('salesImport.review.title')}
-      subtitle={t('salesImport.nothingSaved')}
+      subtitle={summary.hasChanges ? t('salesImport.nothingSaved') : undefined}
       onBack={onBack}
     >
       <ScrollBody footer={footer}>

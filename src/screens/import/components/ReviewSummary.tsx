@@ -48,7 +48,7 @@ export const ReviewSummary = memo(function ReviewSummary({
         {ORDER_CATEGORIES.map(category =>
           renderCategory(
             category,
-            summary.ordersByCategory.get(category)?.length ?? 0,
+            summary.entriesByCategory.get(category)?.length ?? 0,
             t(`salesImport.categories.${category}.effect`),
           ),
         )}

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Sheet } from '../../../components/overlays/Sheet';
+import { Badge } from '../../../components/ui/Badge';
 import { Button } from '../../../components/ui/Button';
-import { IconCircle } from '../../../components/ui/IconCircle';
 import { RichText } from '../../../components/ui/RichText';
 import { SPACING } from '../../../theme/spacing';
 
@@ -24,7 +24,7 @@ export function SourceGuideSheet({ source, onClose }: SourceGuideSheetProps): Re
     <Sheet title={t(`salesImport.guides.${source}.title`)} onClose={onClose}>
       {STEP_NUMBERS.map(stepNumber => (
         <View key={stepNumber} style={styles.step}>
-          <IconCircle icon={`numeric-${stepNumber}`} tone="green" />
+          <Badge label={String(stepNumber)} tone="green" />
           <RichText style={styles.text}>
             {t(`salesImport.guides.${source}.steps.${stepNumber}`)}
           </RichText>
@@ -36,6 +36,11 @@ export function SourceGuideSheet({ source, onClose }: SourceGuideSheetProps): Re
 }
 
 const styles = StyleSheet.create({
-  step: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, marginBottom: SPACING.xs },
+  step: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: SPACING.md,
+    marginBottom: SPACING.xs,
+  },
   text: { flex: 1 },
 });

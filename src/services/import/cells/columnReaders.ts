@@ -1,5 +1,6 @@
 // Each reader settles an ambiguous cell from the rest of its column, and raises a question when the column cannot.
 import type { IsoDate } from '../../../domain/dates';
+import { memoizeByText } from '../../../domain/import/memoizeByText';
 import { MAX_CENTS, type Cents } from '../../../domain/money';
 import { MAX_QUANTITY } from '../../../domain/records';
 import { RowError } from '../importError';
@@ -8,7 +9,7 @@ import type { Table } from '../table';
 import type { Choice, Row } from '../types';
 import { parseAmountText, type AmountReadings } from './amountText';
 import { readText } from './cellText';
-import { parseDateText } from './dateText';
+import { parseDateText, type DateReadings } from './dateText';
 
 /** One month-first date in a Brazilian file is as likely a typing error. */
 const MIN_MONTH_FIRST_COUNT = 2;
@@ -16,9 +17,9 @@ const MIN_MONTH_FIRST_COUNT = 2;
 function chooseDateOrder(
   table: Table,
   columnIndex: number | undefined,
-  row: Row,
+  getReadings: (row: Row) => DateReadings,
 ): Choice<'dateOrder'> {
-  const readings = table.rows.map(otherRow => parseDateText(readText(otherRow, columnIndex)));
+  const readings = table.rows.map(getReadings);
   const dayFirstCount = readings.filter(date => date.dayFirst && !date.monthFirst).length;
   const monthFirstCount = readings.filter(date => date.monthFirst && !date.dayFirst).length;
   const isKnownExport = table.source !== 'spreadsheet';
@@ -28,29 +29,32 @@ function chooseDateOrder(
   if (dayFirstCount === 0 && monthFirstCount >= MIN_MONTH_FIRST_COUNT) {
     return 'monthFirst';
   }
-  return askAboutCell(
-    table,
-    row,
-    columnIndex,
-    'dateOrder',
-    monthFirstCount > dayFirstCount ? ['monthFirst', 'dayFirst'] : ['dayFirst', 'monthFirst'],
-  );
+  const choices =
+    monthFirstCount > dayFirstCount
+      ? (['monthFirst', 'dayFirst'] as const)
+      : (['dayFirst', 'monthFirst'] as const);
+  const ambiguousRow = table.rows.find(row => {
+    const { dayFirst, monthFirst } = getReadings(row);
+    return dayFirst && monthFirst && dayFirst !== monthFirst;
+  });
+  return ambiguousRow
+    ? askAboutCell(table, ambiguousRow, columnIndex, 'dateOrder', choices)
+    : choices[0];
 }
 
 export function createDateReader(
   table: Table,
   columnIndex: number | undefined,
 ): (row: Row) => IsoDate {
-  let dateOrder: Choice<'dateOrder'> | undefined;
+  const parseDate = memoizeByText(parseDateText);
+  // Without its time, a date repeats and is parsed once.
+  const getReadings = (row: Row): DateReadings =>
+    parseDate(readText(row, columnIndex).replace(/\s\d{1,2}:.*/, ''));
+  const dateOrder = chooseDateOrder(table, columnIndex, getReadings);
   return row => {
-    const text = readText(row, columnIndex);
-    const { dayFirst, monthFirst } = parseDateText(text);
-    if (dayFirst && monthFirst && dayFirst !== monthFirst) {
-      dateOrder ??= chooseDateOrder(table, columnIndex, row);
-      return dateOrder === 'dayFirst' ? dayFirst : monthFirst;
-    }
-    const date = dayFirst ?? monthFirst;
+    const date = getReadings(row)[dateOrder];
     if (!date) {
+      const text = readText(row, columnIndex);
       throw new RowError(row, text === '' ? 'missingDate' : 'invalidDate', text);
     }
     return date;

@@ -211,6 +211,7 @@ test.each([
 test.each([
   [';1;10', 'missingDate'],
   ['31/02/2026;1;10', 'invalidDate'],
+  ['05/13/2026;1;10', 'invalidDate'],
   ['16/05/2026;1;', 'missingAmount'],
   ['16/05/2026;1;dez', 'invalidAmount'],
   ['16/05/2026;1;-10', 'amountOutOfRange'],

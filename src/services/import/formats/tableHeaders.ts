@@ -113,7 +113,14 @@ const TABLE_HEADERS: Record<TableField, readonly string[]> = {
     'comissao %',
     'fee %',
   ],
-  shipping: ['frete', 'valor do frete', 'custo do frete', 'custo de envio', 'shipping'],
+  shipping: [
+    'frete',
+    'valor do frete',
+    'custo do frete',
+    'custo de envio',
+    'frete shipping cost',
+    'shipping',
+  ],
   packaging: ['embalagem', 'custo da embalagem', 'packaging'],
   net: [
     'valor liquido',
