@@ -61,7 +61,7 @@ function renderMonths(report: MeiAnnualReport): HtmlValue {
     renderSectionTitle('Receita mês a mês (R$)'),
     renderColumnTable(
       ['Mês'],
-      ['Comércio e indústria', 'Serviços', 'Total'],
+      ['Comércio e\u00A0indústria', 'Serviços', 'Total'],
       [rows, renderColumnRow('Total', totals.map(renderRevenueCell), 'total')],
     ),
   ];

@@ -35,17 +35,19 @@ export function renderFigureTable(rows: HtmlValue): Html {
 
 /** A table with a row for each month. The columns of `amountTitles` are aligned right. */
 export function renderColumnTable(titles: string[], amountTitles: string[], rows: HtmlValue): Html {
-  return html`<table class="columns">
-    <thead>
-      <tr>
-        ${titles.map(title => html`<th>${title}</th>`)}
-        ${amountTitles.map(title => html`<th class="amount">${title}</th>`)}
-      </tr>
-    </thead>
-    <tbody>
-      ${rows}
-    </tbody>
-  </table>`;
+  return html`<div class="scroll">
+    <table class="columns">
+      <thead>
+        <tr>
+          ${titles.map(title => html`<th>${title}</th>`)}
+          ${amountTitles.map(title => html`<th class="amount">${title}</th>`)}
+        </tr>
+      </thead>
+      <tbody>
+        ${rows}
+      </tbody>
+    </table>
+  </div>`;
 }
 
 export function renderColumnRow(label: string, cells: HtmlValue, style: RowStyle = 'plain'): Html {

@@ -37,7 +37,8 @@ const SHARED_STYLES = html`<style>
   .signature p { flex: 1 1 200px; margin-top: 64px; padding-top: 4px; border-top: 1px solid #111827; }
 </style>`;
 
-// Rows wrap, so that a narrow screen or large text cuts off no amount. `-apple-system-body` follows iOS's text size.
+// Rows wrap and month tables scroll, so that a narrow screen or large text cuts off no amount.
+// `-apple-system-body` follows iOS's text size.
 // prettier-ignore
 const SCREEN_STYLES = html`<style media="screen">
   html { font: -apple-system-body; }
@@ -53,14 +54,15 @@ const SCREEN_STYLES = html`<style media="screen">
   header dt::after { content: ':'; }
   footer, .notes { margin-top: 14px; }
   .notes p + p { margin-top: 4px; }
-  table, thead, tbody { display: block; }
-  tr { display: flex; flex-wrap: wrap; gap: 2px 6px; padding: 8px 0; border-bottom: 1px solid var(--rule); }
+  tr { border-bottom: 1px solid var(--rule); }
   th, td { flex: 1; padding: 0; }
-  .figures tr { column-gap: 10px; }
+  .figures, .figures > *, .entries, .entries > * { display: block; }
+  .figures tr { display: flex; flex-wrap: wrap; gap: 2px 10px; padding: 8px 0; }
   .label { flex: 99 1 8em; }
   .figures .numeral { flex: 0 0 1.7em; }
-  .columns tr, .entries tr { margin: 0 -6px; padding: 6px; }
-  .columns thead tr { align-items: flex-end; }
+  .scroll { display: grid; margin: 0 -4px; overflow-x: auto; }
+  .columns th, .columns td { padding: 6px 4px; }
+  .entries tr { display: flex; flex-wrap: wrap; gap: 2px 6px; margin: 0 -4px; padding: 6px 4px; }
   .entries thead { position: sticky; top: 0; }
   .entries .description { order: -1; flex: 1 1 calc(100vw - 5.4em - 56px); min-width: 8em; }
   .entries .date { flex: 0 0 5.4em; text-align: right; }
