@@ -1,5 +1,5 @@
 import type { IsoDate } from '../src/domain/dates';
-import type { ReportPeriod, ReportSources } from '../src/domain/reports/period';
+import type { TaxPeriod, ReportSources } from '../src/domain/reports/period';
 import { createEmptyBreakdown, type RevenueBreakdown } from '../src/domain/tax/revenue';
 import { buildReport } from '../src/services/reports/report';
 import { buildStoredData, type DataOverrides } from './builders';
@@ -26,6 +26,6 @@ export function extractReportText(html: string) {
     .replace(/\s+/g, ' ');
 }
 
-export function buildReportText(data: DataOverrides, period: ReportPeriod) {
+export function buildReportText(data: DataOverrides, period: TaxPeriod) {
   return extractReportText(buildReport(buildReportSources(data), period).html);
 }

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { extractText, getDocumentProxy } from 'unpdf';
 import { shiftDate } from '../../src/domain/dates';
 import { MAX_CENTS } from '../../src/domain/money';
-import type { ReportPeriod } from '../../src/domain/reports/period';
+import type { TaxPeriod } from '../../src/domain/reports/period';
 import { PAGE } from '../../src/services/reports/printLayout';
 import { buildReport } from '../../src/services/reports/report';
 import { buildExpense, buildRefund, buildSale, type DataOverrides } from '../builders';
@@ -35,13 +35,18 @@ const DESCRIPTIONS = [
   'Caneca',
 ];
 
-/** Fills every optional line and footnote, with the widest name, text and amounts. */
+/** Fills the optional revenue lines and footnotes, with the widest name, text and amounts. */
 function buildExtremeData(mode: 'MEI' | 'CPF'): DataOverrides {
   const descriptions = ['W', 'm', 'Q', 'b', 'i', '@', '🎁', '漢', 'palavra '].flatMap(text =>
     [25, 47, 130, 900].map(count => text.repeat(count)),
   );
   return {
-    profile: { mode, displayName: 'W'.repeat(80), openingDate: '2026-10-02' },
+    profile: {
+      mode,
+      displayName: 'W'.repeat(80),
+      openingDate: '2026-10-02',
+      annualCeilingByYear: { 2026: MAX_CENTS },
+    },
     sales: [
       buildSale({ date: '2026-10-01', unitCost: null }),
       ...descriptions.map(description => buildSale({ description, grossValue: MAX_CENTS })),
@@ -51,12 +56,12 @@ function buildExtremeData(mode: 'MEI' | 'CPF'): DataOverrides {
   };
 }
 
-async function loadReport(page: Page, data: DataOverrides, period: ReportPeriod) {
+async function loadReport(page: Page, data: DataOverrides, period: TaxPeriod) {
   await page.setContent(buildReport(buildReportSources(data), period).html);
 }
 
 /** Prints a report as `PdfRenderer` does, into the test's output directory, and returns each page's text. */
-async function printReport(page: Page, data: DataOverrides, period: ReportPeriod) {
+async function printReport(page: Page, data: DataOverrides, period: TaxPeriod) {
   await loadReport(page, data, period);
   const bytes = await page.pdf({
     path: test.info().outputPath('report.pdf'),

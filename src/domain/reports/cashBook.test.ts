@@ -11,18 +11,10 @@ function listEntries(data: DataOverrides) {
 }
 
 test('enters a sale with its gross as income and its costs as outgoing', () => {
-  const sale = buildSale({
-    grossValue: 200_00,
-    quantity: 2,
-    unitCost: 50_00,
-    feeType: 'percent',
-    feeValue: 1000,
-    shipping: 15_00,
-    packaging: 5_00,
-  });
+  const sale = buildSale({ unitCost: 40_00, feeValue: 12_00, shipping: 8_00, packaging: 1_50 });
 
   expect(listEntries({ sales: [sale] })).toMatchObject([
-    { income: 200_00, outgoing: 140_00, balance: 60_00 },
+    { income: 100_00, outgoing: 61_50, balance: 38_50 },
   ]);
 });
 

@@ -2,7 +2,7 @@ import { getMonthRecords } from '../collection';
 import { getYear, listYearMonths, type Month } from '../dates';
 import { applyBasisPoints, sumBy, type Cents } from '../money';
 import type { Activity } from '../records';
-import { getAnnualCeiling, prorateCeiling } from '../tax/ceiling';
+import { getAnnualCeiling, getStatutoryCeiling, prorateCeiling } from '../tax/ceiling';
 import { listDasRows, type DasRow } from '../tax/das';
 import { computeLimitProgress, type LimitProgress } from '../tax/limitProgress';
 import {
@@ -42,7 +42,7 @@ export interface DeclarationFigure {
   exemptShare: Cents;
 }
 
-export interface MonthRevenue {
+interface MonthRevenue {
   month: Month;
   goods: Cents;
   services: Cents;
@@ -57,7 +57,7 @@ export interface MeiAnnualReport extends RevenueReport {
   exemptShare: Cents;
   months: MonthRevenue[];
   /** Null without an opening date and for a year before it. */
-  ceiling: (LimitProgress & { isProrated: boolean }) | null;
+  ceiling: (LimitProgress & { isProrated: boolean; statutoryLimit: Cents }) | null;
   dasRows: DasRow[];
   dasPaidTotal: Cents;
 }
@@ -120,7 +120,11 @@ function computeCeiling(
   }
   const annualCeiling = getAnnualCeiling(profile, year);
   const limit = prorateCeiling(annualCeiling, profile.openingDate, year);
-  return { ...computeLimitProgress(revenue, limit), isProrated: limit !== annualCeiling };
+  return {
+    ...computeLimitProgress(revenue, limit),
+    isProrated: limit !== annualCeiling,
+    statutoryLimit: prorateCeiling(getStatutoryCeiling(year), profile.openingDate, year),
+  };
 }
 
 export function computeMeiAnnualReport(sources: ReportSources, year: number): MeiAnnualReport {

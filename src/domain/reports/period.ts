@@ -1,18 +1,12 @@
 import { listRecordMonths } from '../collection';
-import {
-  getMonth,
-  getMonthNumber,
-  getYear,
-  listYearMonths,
-  type IsoDate,
-  type Month,
-} from '../dates';
+import { getMonth, getYear, listYearMonths, type IsoDate, type Month } from '../dates';
 import type { Profile } from '../records';
 import type { StoredData } from '../storedData';
+import { getDeclarationDueDate } from '../tax/declaration';
 
 export const REPORT_UNITS = ['month', 'year'] as const;
 
-export type ReportPeriod = { unit: 'month'; month: Month } | { unit: 'year'; year: number };
+export type TaxPeriod = { unit: 'month'; month: Month } | { unit: 'year'; year: number };
 
 /** Everything that a report reads. Withdrawals are in no report. */
 export interface ReportSources extends Pick<
@@ -23,14 +17,11 @@ export interface ReportSources extends Pick<
   today: IsoDate;
 }
 
-/** The declarations of a year are filed from January to May of the next one. */
-const LAST_FILING_MONTH_NUMBER = 5;
-
-export function listPeriodMonths(period: ReportPeriod): Month[] {
+export function listPeriodMonths(period: TaxPeriod): Month[] {
   return period.unit === 'month' ? [period.month] : listYearMonths(period.year);
 }
 
-export function isPeriodInProgress(period: ReportPeriod, today: IsoDate): boolean {
+export function isPeriodInProgress(period: TaxPeriod, today: IsoDate): boolean {
   return listPeriodMonths(period).includes(getMonth(today));
 }
 
@@ -53,7 +44,7 @@ export function getFirstReportMonth(sources: ReportSources): Month {
 /** Returns the previous year during the filing season if that year has data, and otherwise the current year. */
 export function getInitialReportYear(sources: ReportSources): number {
   const currentYear = getYear(sources.today);
-  const isFilingSeason = getMonthNumber(sources.today) <= LAST_FILING_MONTH_NUMBER;
+  const isFilingSeason = sources.today <= getDeclarationDueDate(currentYear - 1);
   const hasPreviousYearData = listDataMonths(sources).some(
     month => getYear(month) === currentYear - 1,
   );

@@ -13,7 +13,7 @@ import {
   getFirstReportMonth,
   getInitialReportYear,
   REPORT_UNITS,
-  type ReportPeriod,
+  type TaxPeriod,
 } from '../../domain/reports/period';
 import { buildReport } from '../../services/reports/report';
 import { useAppSelector } from '../../state/hooks';
@@ -28,11 +28,11 @@ export function ReportsScreen(): ReactNode {
   const sources = useAppSelector(selectReportSources, shallowEqual);
   const firstMonth = getFirstReportMonth(sources);
   const lastMonth = getMonth(sources.today);
-  const [unit, setUnit] = useState<ReportPeriod['unit']>('month');
+  const [unit, setUnit] = useState<TaxPeriod['unit']>('month');
   const [month, setMonth] = useState(lastMonth);
   const [year, setYear] = useState(() => getInitialReportYear(sources));
 
-  const period = useMemo<ReportPeriod>(
+  const period = useMemo<TaxPeriod>(
     () => (unit === 'month' ? { unit, month } : { unit, year }),
     [unit, month, year],
   );

@@ -1,10 +1,6 @@
 import { formatInteger } from '../../domain/money';
 import { computeCashBook, type CashBook } from '../../domain/reports/cashBook';
-import {
-  listPeriodMonths,
-  type ReportPeriod,
-  type ReportSources,
-} from '../../domain/reports/period';
+import { listPeriodMonths, type TaxPeriod, type ReportSources } from '../../domain/reports/period';
 import {
   listCashBookRows,
   renderAmountCells,
@@ -101,7 +97,7 @@ function paginateBook(book: CashBook, isAnnual: boolean, contentHeight: number):
   return paginateRows(listCashBookRows(book, isAnnual), firstPageHeight, pageHeight);
 }
 
-export function renderCashBook(sources: ReportSources, period: ReportPeriod): ReportContent {
+export function renderCashBook(sources: ReportSources, period: TaxPeriod): ReportContent {
   const book = computeCashBook(sources, listPeriodMonths(period));
   const isAnnual = period.unit === 'year';
   const pages: HtmlValue[] = [];

@@ -62,7 +62,7 @@ function listEntryRows(entry: CashBookEntry): CashBookRow[] {
         : renderRow('plain', '(cont.)', text, [EMPTY_CELL, EMPTY_CELL, EMPTY_CELL]),
       entry: isFirstRow ? entry : undefined,
       height: getRowHeight(rowLines.length),
-      isKeptWithPrevious: false,
+      isGroupedWithPrevious: false,
     });
   }
   return rows;
@@ -70,7 +70,7 @@ function listEntryRows(entry: CashBookEntry): CashBookRow[] {
 
 function createTotalRow(label: string, amounts: CashAmounts, style: RowStyle): CashBookRow {
   const content = renderRow(style, '', label, renderAmountCells(amounts));
-  return { content, height: getRowHeight(1), isKeptWithPrevious: true };
+  return { content, height: getRowHeight(1), isGroupedWithPrevious: true };
 }
 
 /** Lists a heading, the entries and their total, or nothing for a month without entries. */
@@ -84,8 +84,8 @@ function listMonthRows(month: CashBookMonth): CashBookRow[] {
     <th colspan="5">${name}</th>
   </tr>`;
   return [
-    { content: heading, height: getRowHeight(1), isKeptWithPrevious: false },
-    { ...firstRow, isKeptWithPrevious: true },
+    { content: heading, height: getRowHeight(1), isGroupedWithPrevious: false },
+    { ...firstRow, isGroupedWithPrevious: true },
     ...otherRows,
     createTotalRow(`Total de ${name.toLowerCase()}`, month, 'total'),
   ];

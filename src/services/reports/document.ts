@@ -1,6 +1,6 @@
 import type { Mode, Profile } from '../../domain/records';
 import { getProfileTaxId } from '../../domain/reports/owner';
-import type { ReportPeriod, ReportSources } from '../../domain/reports/period';
+import type { TaxPeriod, ReportSources } from '../../domain/reports/period';
 import { formatTaxId, TAX_ID_NAMES } from '../../domain/taxId';
 import { html, type Html, type HtmlValue } from './html';
 import { describePeriod, formatNumericDate } from './labels';
@@ -30,7 +30,7 @@ export function computeContentHeight({ displayName }: Profile): number {
 function renderHeader(
   { title, subtitle }: ReportContent,
   { profile, today }: ReportSources,
-  period: ReportPeriod,
+  period: TaxPeriod,
 ): Html {
   const taxId = getProfileTaxId(profile);
   return html`<header>
@@ -57,7 +57,7 @@ function renderHeader(
 export function renderDocument(
   content: ReportContent,
   sources: ReportSources,
-  period: ReportPeriod,
+  period: TaxPeriod,
 ): string {
   const header = renderHeader(content, sources, period);
   const pages = content.pages.map(

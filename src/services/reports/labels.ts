@@ -2,7 +2,7 @@
 import { format } from 'date-fns/format';
 import { ptBR } from 'date-fns/locale/pt-BR';
 import { getFirstDate, getYear, toLocalNoon, type IsoDate, type Month } from '../../domain/dates';
-import { isPeriodInProgress, type ReportPeriod } from '../../domain/reports/period';
+import { isPeriodInProgress, type TaxPeriod } from '../../domain/reports/period';
 
 /** Returns `14/10/2026`. A cash book calls it for every row, so it creates no `Date`. */
 export function formatNumericDate(date: IsoDate): string {
@@ -15,7 +15,7 @@ export function formatMonthName(month: Month): string {
   return name.replace(/^./, initial => initial.toUpperCase());
 }
 
-export function describePeriod(period: ReportPeriod, today: IsoDate): string {
+export function describePeriod(period: TaxPeriod, today: IsoDate): string {
   const name =
     period.unit === 'month'
       ? `${formatMonthName(period.month)} de ${getYear(period.month)}`

@@ -41,6 +41,14 @@ test('shows the excess over the limit', () => {
   );
 });
 
+test("gives the statutory limit beside the owner's own", () => {
+  const profile = { annualCeilingByYear: { 2026: 60_000_00 } };
+
+  expect(buildReportText({ profile }, YEAR_2026)).toMatch(
+    /Limite do ano R\$ 60\.000,00 .* O limite padrão deste ano é R\$ 81\.000,00/,
+  );
+});
+
 test('exempts 8% of goods revenue and 32% of services revenue', () => {
   const sales = ['resale', 'manufacturing', 'service'].map(activity => buildSale({ activity }));
 
@@ -59,6 +67,10 @@ test('lists the DAS of each month and sums the paid ones', () => {
   expect(text).toContain('Agosto 21/09/2026 Atrasado 82,05');
   expect(text).toContain('Setembro 20/10/2026 Em aberto 82,05');
   expect(text).toContain('Total pago 80,00');
+});
+
+test('gives 31 May of the next year as the deadline', () => {
+  expect(buildReportText({}, YEAR_2026)).toContain('Prazo de entrega 31/05/2027');
 });
 
 test('labels an estimated DAS amount', () => {

@@ -6,6 +6,7 @@ import {
   type MeiAnnualReport,
 } from '../../domain/reports/meiReports';
 import type { ReportSources } from '../../domain/reports/period';
+import { getDeclarationDueDate } from '../../domain/tax/declaration';
 import { renderDasTable } from './dasTable';
 import type { ReportContent } from './document';
 import type { HtmlValue } from './html';
@@ -47,7 +48,8 @@ function renderDeclaration(report: MeiAnnualReport, year: number): HtmlValue {
     renderHighlight('Receita bruta total', formatCents(report.grossRevenue)),
     renderFigureTable([
       renderBeforeOpeningRow(report),
-      report.ceiling && renderFigureRow('Prazo de entrega', `31/05/${year + 1}`),
+      report.ceiling &&
+        renderFigureRow('Prazo de entrega', formatNumericDate(getDeclarationDueDate(year))),
     ]),
   ];
 }
@@ -131,6 +133,8 @@ function renderCeilingAndDas(report: MeiAnnualReport, { profile }: ReportSources
   return [
     renderCeiling(report.ceiling),
     renderNotes([
+      report.ceiling.limit !== report.ceiling.statutoryLimit &&
+        `O limite foi alterado no app. O limite padrão deste ano é ${formatCents(report.ceiling.statutoryLimit)}.`,
       report.beforeOpening !== 0 &&
         `Por cautela, o limite conta ${formatCents(report.beforeOpening)} de receita anterior à abertura. Confirme com um contador.`,
     ]),

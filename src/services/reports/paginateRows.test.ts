@@ -1,16 +1,16 @@
 import { paginateRows } from './paginateRows';
 
-const ROW = { height: 10, isKeptWithPrevious: false };
-const KEPT_ROW = { height: 10, isKeptWithPrevious: true };
+const ROW = { height: 10, isGroupedWithPrevious: false };
+const GROUPED_ROW = { height: 10, isGroupedWithPrevious: true };
 
 test('fills the first page and then the taller pages', () => {
   expect(paginateRows(Array(6).fill(ROW), 20, 30).map(page => page.length)).toEqual([2, 3, 1]);
 });
 
-test('moves a row to the next page with the rows that are kept with it', () => {
-  expect(paginateRows([ROW, ROW, KEPT_ROW, KEPT_ROW], 30, 30)).toEqual([
+test('moves a row to the next page with the rows that are grouped with it', () => {
+  expect(paginateRows([ROW, ROW, GROUPED_ROW, GROUPED_ROW], 30, 30)).toEqual([
     [ROW],
-    [ROW, KEPT_ROW, KEPT_ROW],
+    [ROW, GROUPED_ROW, GROUPED_ROW],
   ]);
 });
 

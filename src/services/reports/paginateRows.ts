@@ -2,11 +2,11 @@ export interface MeasuredRow {
   /** An upper bound on the printed height, in pixels. */
   height: number;
   /** Forbids a page break between this row and the previous one. */
-  isKeptWithPrevious: boolean;
+  isGroupedWithPrevious: boolean;
 }
 
 function measureGroup(rows: readonly MeasuredRow[], index: number): number {
-  const nextHeight = rows[index + 1]?.isKeptWithPrevious ? measureGroup(rows, index + 1) : 0;
+  const nextHeight = rows[index + 1]?.isGroupedWithPrevious ? measureGroup(rows, index + 1) : 0;
   return (rows[index]?.height ?? 0) + nextHeight;
 }
 
@@ -20,7 +20,7 @@ export function paginateRows<Row extends MeasuredRow>(
   let freeHeight = firstPageHeight;
   const pages = [page];
   rows.forEach((row, index) => {
-    if (!row.isKeptWithPrevious && measureGroup(rows, index) > freeHeight) {
+    if (!row.isGroupedWithPrevious && measureGroup(rows, index) > freeHeight) {
       page = [];
       pages.push(page);
       freeHeight = pageHeight;

@@ -1,4 +1,4 @@
-import type { ReportPeriod, ReportSources } from '../../domain/reports/period';
+import type { TaxPeriod, ReportSources } from '../../domain/reports/period';
 import type { OutgoingFile, PlatformServices } from '../../platform/types';
 import { createCachePath } from '../files/cache';
 import { renderCashBook } from './cashBook';
@@ -13,7 +13,7 @@ export interface Report {
   baseName: string;
 }
 
-function renderContent(sources: ReportSources, period: ReportPeriod): ReportContent {
+function renderContent(sources: ReportSources, period: TaxPeriod): ReportContent {
   if (sources.profile.mode === 'CPF') {
     return renderCashBook(sources, period);
   }
@@ -23,7 +23,7 @@ function renderContent(sources: ReportSources, period: ReportPeriod): ReportCont
 }
 
 /** Builds the report of `period` in the format of the profile's mode. */
-export function buildReport(sources: ReportSources, period: ReportPeriod): Report {
+export function buildReport(sources: ReportSources, period: TaxPeriod): Report {
   const content = renderContent(sources, period);
   const periodId = period.unit === 'month' ? period.month : period.year;
   return {

@@ -13,11 +13,11 @@ test('keeps a surrogate pair on one line', () => {
   expect(wrapText('🎁🎁', 2)).toEqual(['🎁', '🎁']);
 });
 
-test('loses no character of any text', () => {
+test('loses no character of any text', async () => {
   const text = fc.array(fc.string({ unit: 'grapheme' })).map(words => words.join(' '));
   const property = fc.property(text, fc.nat(30), (value, maxWidth) => {
     expect(wrapText(value, maxWidth).join('')).toBe(value);
   });
 
-  fc.assert(property, { seed: 2026 });
+  await fc.assert(property, { seed: 2026 });
 });

@@ -37,7 +37,7 @@ export function wrapText(text: string, maxWidth: number): string[] {
   let line = '';
   let lineWidth = 0;
 
-  function reserveWidth(width: number): void {
+  function ensureWidth(width: number): void {
     if (line !== '' && lineWidth + width > maxWidth) {
       lines.push(line);
       line = '';
@@ -46,10 +46,10 @@ export function wrapText(text: string, maxWidth: number): string[] {
   }
 
   for (const word of text.match(/[^ ]+ *| +/g) ?? []) {
-    reserveWidth(measureText(word));
+    ensureWidth(measureText(word));
     for (const character of word) {
       const width = measureText(character);
-      reserveWidth(width);
+      ensureWidth(width);
       line += character;
       lineWidth += width;
     }

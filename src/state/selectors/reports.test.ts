@@ -55,7 +55,10 @@ const priorRevenue = fc
   .map(([month, revenue]) => buildPriorRevenue(month, revenue));
 
 const storedData = fc.record({
-  profile: fc.record({ openingDate: createDateArbitrary(380) }),
+  profile: fc.record({
+    openingDate: createDateArbitrary(380),
+    annualCeilingByYear: fc.record({ [YEAR]: amount }, { requiredKeys: [] }),
+  }),
   sales: fc.array(sale.map(buildSale)),
   refunds: fc.array(refund.map(buildRefund)),
   expenses: fc.array(fc.record({ date, amount }).map(buildExpense)),
@@ -63,19 +66,19 @@ const storedData = fc.record({
   priorRevenue,
 });
 
-function expectForAnyRecords(assertState: (state: RootState) => void) {
+async function expectForAnyRecords(assertState: (state: RootState) => void) {
   const property = fc.property(storedData, data =>
     assertState({ ...buildStoredData(data), session: { today: '2027-02-01' } }),
   );
-  fc.assert(property, { seed: 2026, numRuns: 150 });
+  await fc.assert(property, { seed: 2026, numRuns: 150 });
 }
 
 function getCashFigures(totals: Totals) {
   return { income: totals.grossValue, balance: computeProfit(totals) - totals.otherExpenses };
 }
 
-test('declared revenue plus revenue before the opening is the progress toward the ceiling', () => {
-  expectForAnyRecords(state => {
+test('declared revenue plus revenue before the opening is the progress toward the ceiling', async () => {
+  await expectForAnyRecords(state => {
     const report = computeMeiAnnualReport(selectReportSources(state), YEAR);
     const declaredRevenue = report.goods.split.total + report.services.split.total;
 
@@ -83,28 +86,31 @@ test('declared revenue plus revenue before the opening is the progress toward th
   });
 });
 
-test('the annual summary has the figures of the ceiling screen', () => {
-  expectForAnyRecords(state => {
+test('the annual summary has the figures of the ceiling screen', async () => {
+  await expectForAnyRecords(state => {
     const { ceiling } = computeMeiAnnualReport(selectReportSources(state), YEAR);
-    const { limit, used, remaining, excess, percent } = selectCeilingStatus(state, YEAR);
+    const { limit, statutoryLimit, used, remaining, excess, percent } = selectCeilingStatus(
+      state,
+      YEAR,
+    );
 
-    expect(ceiling).toMatchObject({ limit, used, remaining, excess, percent });
+    expect(ceiling).toMatchObject({ limit, statutoryLimit, used, remaining, excess, percent });
   });
 });
 
-test('the monthly reports have the monthly revenue of the ceiling screen', () => {
-  expectForAnyRecords(state => {
+test('the monthly reports have the monthly revenue of the ceiling screen', async () => {
+  await expectForAnyRecords(state => {
     const sources = selectReportSources(state);
     const reports = MONTHS.map(month => computeRevenueReport(sources, [month]));
 
     expect(reports.map(report => report.declaredTotal + report.beforeOpening)).toEqual(
-      selectCeilingStatus(state, YEAR).monthlyRevenue,
+      selectCeilingStatus(state, YEAR).months.map(month => month.revenue),
     );
   });
 });
 
-test('a monthly cash book closes at the profit of its month less other expenses', () => {
-  expectForAnyRecords(state => {
+test('a monthly cash book closes at the profit of its month less other expenses', async () => {
+  await expectForAnyRecords(state => {
     const books = MONTHS.map(month => computeCashBook(selectReportSources(state), [month]));
 
     expect(books).toMatchObject(
@@ -113,8 +119,8 @@ test('a monthly cash book closes at the profit of its month less other expenses'
   });
 });
 
-test('the annual cash book prints the profit of the year less other expenses', () => {
-  expectForAnyRecords(state => {
+test('the annual cash book prints the profit of the year less other expenses', async () => {
+  await expectForAnyRecords(state => {
     const sources = selectReportSources({ ...state, profile: { ...state.profile, mode: 'CPF' } });
     const text = extractReportText(buildReport(sources, { unit: 'year', year: YEAR }).html);
     const { balance } = getCashFigures(selectYearTotals(state, YEAR));

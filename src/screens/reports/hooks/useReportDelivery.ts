@@ -34,7 +34,7 @@ export function useReportDelivery(report: Report): ReportDelivery {
     return navigation.isFocused() && !selectIsLocked(store.getState());
   }
 
-  async function performAction(action: ReportAction, file: OutgoingFile): Promise<void> {
+  async function runAction(action: ReportAction, file: OutgoingFile): Promise<void> {
     switch (action) {
       case 'share':
         await services.documents.shareFile(file);
@@ -55,7 +55,10 @@ export function useReportDelivery(report: Report): ReportDelivery {
     }
   }
 
-  async function offerRetry(action: ReportAction, step: 'generate' | ReportAction): Promise<void> {
+  async function confirmRetry(
+    action: ReportAction,
+    step: 'generate' | ReportAction,
+  ): Promise<void> {
     const shouldRetry = await confirmAction({
       icon: 'file-alert-outline',
       title: t(`reports.failure.${step}`),
@@ -64,25 +67,25 @@ export function useReportDelivery(report: Report): ReportDelivery {
       cancelLabel: t('common.cancel'),
     });
     if (shouldRetry) {
-      await attemptDelivery(action);
+      await runDelivery(action);
     }
   }
 
-  async function attemptDelivery(action: ReportAction): Promise<void> {
+  async function runDelivery(action: ReportAction): Promise<void> {
     let file: OutgoingFile | undefined;
     try {
       setRunningAction(action);
       file = await writeReportPdf(services, report).finally(() => setRunningAction(null));
       if (isScreenVisible()) {
-        await performAction(action, file);
+        await runAction(action, file);
       }
     } catch {
       if (isScreenVisible()) {
-        await offerRetry(action, file ? action : 'generate');
+        await confirmRetry(action, file ? action : 'generate');
       }
     }
   }
 
-  const [startDelivery] = useAsyncAction(attemptDelivery);
+  const [startDelivery] = useAsyncAction(runDelivery);
   return { deliverReport: action => void startDelivery(action), runningAction };
 }
