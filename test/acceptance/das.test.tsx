@@ -38,7 +38,7 @@ test('check 5: an unpaid month past its due date is overdue until it is marked p
 
   expect(
     await screen.findByRole('button', {
-      name: 'August, R$ 82,05, Was due 21 Sep, paid 14 Oct, Paid',
+      name: 'August, R$ 82,05, Due date 21 Sep, paid 14 Oct, Paid',
     }),
   ).toBeOnTheScreen();
 });

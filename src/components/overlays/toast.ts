@@ -44,7 +44,8 @@ function showEntries(nextEntries: readonly ToastEntry[]): void {
 
 function addEntry(entry: ToastEntry): void {
   const { slot, title, message } = entry;
-  showEntries([...entries.filter(other => other.slot !== slot), entry]);
+  const otherEntries = entries.filter(other => other.slot !== slot);
+  showEntries(slot === 'banner' ? [entry, ...otherEntries] : [...otherEntries, entry]);
   AccessibilityInfo.announceForAccessibility(message ? `${title}. ${message}` : title);
 }
 

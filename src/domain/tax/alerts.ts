@@ -8,7 +8,7 @@ import type { IncomeStatus } from './incomeStatus';
 import type { LimitLevel } from './limitProgress';
 
 export type Alert = Pick<AlertLogEntry, 'kind' | 'period'>;
-export type AlertKind = Alert['kind'];
+type AlertKind = Alert['kind'];
 
 /** A level raises only its own alert, so crossing both thresholds at once shows one. */
 const CEILING_KINDS: Record<LimitLevel, AlertKind[]> = {

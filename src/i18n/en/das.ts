@@ -5,6 +5,7 @@ export const das: Translations['das'] = {
   name: 'DAS for {{month}}',
   dueOn: 'due {{date}}',
   wasDueOn: 'was due {{date}}',
+  deadline: 'due date {{date}}',
   paidOn: 'paid {{date}}',
   estimated: 'estimated',
   status: {
@@ -18,7 +19,7 @@ export const das: Translations['das'] = {
   summary_other: '{{count}} paid · {{outstandingCount}} outstanding',
   totals: {
     paid: 'Paid for {{year}}',
-    outstanding: 'Expected, before late charges',
+    outstanding: 'To pay, before late charges',
   },
   next: {
     overdue_one: 'Overdue',
@@ -26,16 +27,15 @@ export const das: Translations['das'] = {
     remaining_one: 'Tomorrow',
     remaining_other: 'In {{count}} days',
   },
-  overdue: {
-    single: {
-      title_one: '{{month}} was due yesterday',
-      title_other: '{{month}} was due {{count, integer}} days ago',
-      message: 'Already paid? Tap to mark it.',
-    },
-    several: {
-      title: '{{overdueCount}} months overdue',
-      message: 'The oldest is {{month}}. Already paid? Tap to mark it.',
-    },
+  notice: {
+    due_zero: '{{month}} is due today',
+    due_one: '{{month}} is due tomorrow',
+    due_other: '{{month}} is due in {{count}} days',
+    overdue_one: '{{month}} was due yesterday',
+    overdue_other: '{{month}} was due {{count, integer}} days ago',
+    severalOverdue: '{{overdueCount}} months overdue',
+    mark: 'Already paid? Tap to mark it.',
+    markOldest: 'The oldest is {{month}}. Already paid? Tap to mark it.',
   },
   amount: {
     label: 'Monthly amount',

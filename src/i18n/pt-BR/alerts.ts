@@ -5,7 +5,7 @@ export const alerts = {
     ceiling80: 'Você já usou 80% do limite do MEI',
     ceiling100: 'Você atingiu o limite do MEI de {{period}}',
     exempt80: 'Você já usou 80% do seu limite de {{period}}',
-    exempt100: 'Você atingiu o seu limite de {{period}}',
+    exempt100: 'Você atingiu seu limite de {{period}}',
     taxDue: 'Pode haver Carnê-Leão de {{period}}',
     dasDue: 'O DAS de {{period}} vence em {{date}}',
     dasOverdue: 'O DAS de {{period}} venceu em {{date}}',

@@ -3,6 +3,7 @@ export const das = {
   name: 'DAS de {{month}}',
   dueOn: 'vence em {{date}}',
   wasDueOn: 'venceu em {{date}}',
+  deadline: 'vencimento {{date}}',
   paidOn: 'pago em {{date}}',
   estimated: 'estimado',
   status: {
@@ -11,12 +12,12 @@ export const das = {
     overdue: 'Atrasado',
     beforeOpening: 'Antes da abertura',
   },
-  summary_zero: 'Nenhum pago · {{outstandingCount}} em aberto',
+  summary_zero: '0 pagos · {{outstandingCount}} em aberto',
   summary_one: '1 pago · {{outstandingCount}} em aberto',
   summary_other: '{{count}} pagos · {{outstandingCount}} em aberto',
   totals: {
     paid: 'Já pago de {{year}}',
-    outstanding: 'Previsto, sem multa e juros',
+    outstanding: 'A pagar, sem multa e juros',
   },
   next: {
     overdue_one: 'Atrasado',
@@ -24,16 +25,15 @@ export const das = {
     remaining_one: 'Amanhã',
     remaining_other: 'Em {{count}} dias',
   },
-  overdue: {
-    single: {
-      title_one: '{{month}} venceu ontem',
-      title_other: '{{month}} venceu há {{count, integer}} dias',
-      message: 'Já pagou? Toque para marcar.',
-    },
-    several: {
-      title: '{{overdueCount}} meses atrasados',
-      message: 'O mais antigo é {{month}}. Já pagou? Toque para marcar.',
-    },
+  notice: {
+    due_zero: '{{month}} vence hoje',
+    due_one: '{{month}} vence amanhã',
+    due_other: '{{month}} vence em {{count}} dias',
+    overdue_one: '{{month}} venceu ontem',
+    overdue_other: '{{month}} venceu há {{count, integer}} dias',
+    severalOverdue: '{{overdueCount}} meses atrasados',
+    mark: 'Já pagou? Toque para marcar.',
+    markOldest: 'O mais antigo é {{month}}. Já pagou? Toque para marcar.',
   },
   amount: {
     label: 'Valor mensal',

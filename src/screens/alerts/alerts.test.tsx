@@ -113,7 +113,7 @@ describe('reminders', () => {
     const { notifications } = await renderApp(UP_TO_DATE, createPermittedServices());
     await pressControl(/^DAS for September/);
 
-    await pressControl(/^September/);
+    await pressControl(/^September,/);
     await pressInSheet('DAS for September 2026', 'Mark paid');
 
     await waitFor(() => expect(notifications.scheduled[0].id).toBe('dasSoon-2026-10'));

@@ -53,7 +53,7 @@ test("the header's amount applies to the unpaid months only", async () => {
 
 test('unmarking names the recorded expense and reopens the month', async () => {
   await openGuide();
-  await pressControl(/^September/);
+  await pressControl(/^September,/);
   await pressInSheet('DAS for September 2026', 'Mark paid');
 
   await pressControl(/^September.*Paid$/);
@@ -62,6 +62,31 @@ test('unmarking names the recorded expense and reopens the month', async () => {
   await pressControl('Unmark payment');
 
   expect(await screen.findByLabelText(/^September.*Outstanding$/)).toBeOnTheScreen();
+});
+
+test("an estimated year's label ends when the owner confirms the amount", async () => {
+  await openGuide();
+  await pressControl('Next year');
+  expect(screen.getAllByText(/· estimated$/)).toHaveLength(12);
+
+  await pressControl(/The amount for 2027 is an estimate/);
+  await pressInSheet('DAS amount in 2027', 'Confirm amount');
+
+  await screen.findByLabelText('Monthly amount: R$ 89,05');
+  expect(screen.queryByText(/estimate/)).toBeNull();
+});
+
+test('the notice opens an overdue month of another year', async () => {
+  const { '2025-06': _unpaid, ...dasPayments } = PAID_THROUGH_AUGUST;
+  await renderApp({ dasPayments });
+  await pressControl(/^DAS for June 2025/);
+  await pressControl('Next year');
+
+  await pressControl(/June 2025 was due 450 days ago/);
+
+  expect((await findSheet('DAS for June 2025')).getByLabelText('Amount paid')).toHaveDisplayValue(
+    'R$ 76,90',
+  );
 });
 
 test('setup shows no debt for an MEI opened before the wage table', async () => {

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { getYear } from '../../domain/dates';
-import type { DasRow } from '../../domain/tax/das';
+import { getYearDasAmount, type DasRow } from '../../domain/tax/das';
 import { useAppSelector } from '../../state/hooks';
+import { selectProfile } from '../../state/selectors/profile';
 import { selectCurrentYear } from '../../state/selectors/session';
 import { NotificationInvite } from '../alerts/components/NotificationInvite';
 import type { ScreenProps } from '../routes';
@@ -14,7 +15,7 @@ import { DasHeader } from './components/DasHeader';
 import { DasHelp } from './components/DasHelp';
 import { DasYearList } from './components/DasYearList';
 import { MarkPaidSheet } from './components/MarkPaidSheet';
-import { OverdueNotice } from './components/OverdueNotice';
+import { NextDasNotice } from './components/NextDasNotice';
 import { PaymentDetailsSheet } from './components/PaymentDetailsSheet';
 
 export function DasGuideScreen({ route }: ScreenProps<'DasGuide'>): ReactNode {
@@ -23,6 +24,7 @@ export function DasGuideScreen({ route }: ScreenProps<'DasGuide'>): ReactNode {
   const [year, setYear] = useState(route.params?.year ?? currentYear);
   const [selectedRow, setSelectedRow] = useState<DasRow | null>(null);
   const [isEditingAmount, setIsEditingAmount] = useState(false);
+  const { amount, isEstimate } = getYearDasAmount(useAppSelector(selectProfile), year);
   const RowSheet = selectedRow?.status === 'paid' ? PaymentDetailsSheet : MarkPaidSheet;
   const editAmount = (): void => setIsEditingAmount(true);
 
@@ -37,9 +39,12 @@ export function DasGuideScreen({ route }: ScreenProps<'DasGuide'>): ReactNode {
       headerContent={<DasHeader year={year} onYearChange={setYear} onAmountPress={editAmount} />}
     >
       <ScrollBody>
-        <OverdueNotice onPress={openRow} />
-        <DasAmountNotice year={year} onPress={editAmount} />
-        <NotificationInvite topic="das" />
+        <NextDasNotice onPress={openRow} />
+        {amount === null || isEstimate ? (
+          <DasAmountNotice year={year} isEstimate={isEstimate} onPress={editAmount} />
+        ) : (
+          <NotificationInvite topic="das" />
+        )}
         <DasYearList year={year} onRowPress={openRow} />
         <DasHelp />
       </ScrollBody>

@@ -47,6 +47,7 @@ export function DasHeader({ year, onYearChange, onAmountPress }: DasHeaderProps)
       </Touchable>
       <YearStepper
         variant="gradient"
+        isCompact
         year={year}
         firstYear={firstYear}
         lastYear={currentYear + 1}

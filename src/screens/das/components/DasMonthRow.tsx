@@ -16,11 +16,11 @@ export function DasMonthRow({ row, onPress }: { row: DasRow; onPress(): void }):
   const { t } = useTranslation();
   const { formatMonth, formatDay, describeDueDate } = useDasText(getYear(row.month));
   const styles = useStyles();
-  const monthName = capitalizeText(formatMonth(row.month));
+  const monthName = capitalizeText(formatMonth(row));
 
   if (row.status === 'beforeOpening') {
     return (
-      <View accessible style={styles.padding}>
+      <View accessible style={styles.row}>
         <SplitRow>
           <Text variant="label" color="tertiary">
             {monthName}
@@ -43,30 +43,32 @@ export function DasMonthRow({ row, onPress }: { row: DasRow; onPress(): void }):
     <Touchable
       aria-label={labelParts.filter(Boolean).join(', ')}
       onPress={onPress}
-      style={[styles.padding, styles.row]}
+      style={styles.row}
     >
-      <View style={styles.text}>
-        <SplitRow>
-          <Text variant="label">{monthName}</Text>
-          <Text weight="medium" isTabular>
-            {amountText}
-          </Text>
-        </SplitRow>
-        <Text variant="caption" color="tertiary">
-          {details.join(' · ')}
-        </Text>
+      <View style={styles.columns}>
+        <View style={styles.monthAndAmount}>
+          <SplitRow>
+            <Text variant="label">{monthName}</Text>
+            <Text weight="medium" isTabular>
+              {amountText}
+            </Text>
+          </SplitRow>
+        </View>
+        <View style={styles.status}>
+          <DasStatusBadge row={row} />
+        </View>
       </View>
-      <View style={styles.status}>
-        <DasStatusBadge row={row} />
-      </View>
+      <Text variant="caption" color="tertiary">
+        {details.join(' · ')}
+      </Text>
     </Touchable>
   );
 }
 
 const useStyles = createStyles(({ fontScale }) => ({
-  padding: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: SPACING.xs },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 140 * fontScale, gap: 2, paddingTop: 2 },
+  row: { paddingHorizontal: SPACING.lg, paddingVertical: 10 },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
+  monthAndAmount: { flexGrow: 1, flexShrink: 1, flexBasis: 140 * fontScale },
   // The width of the longest status, so that the amounts line up.
   status: { minWidth: 100 * fontScale, alignItems: 'flex-end', marginLeft: 'auto' },
 }));

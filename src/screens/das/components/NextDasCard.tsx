@@ -1,10 +1,14 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useMoneyFormat } from '../../../components/hooks/useMoneyFormat';
+import { SplitRow } from '../../../components/layout/SplitRow';
 import { ListCard } from '../../../components/lists/ListCard';
-import { ListRow } from '../../../components/lists/ListRow';
 import { Badge } from '../../../components/ui/Badge';
+import { IconCircle } from '../../../components/ui/IconCircle';
+import { Text } from '../../../components/ui/Text';
+import { Touchable } from '../../../components/ui/Touchable';
 import { countDays, getYear } from '../../../domain/dates';
 import { capitalizeText } from '../../../i18n/formatters';
 import { useAppSelector } from '../../../state/hooks';
@@ -12,6 +16,7 @@ import { selectNextDas, selectOverdueDasCount } from '../../../state/selectors/d
 import { selectMode } from '../../../state/selectors/profile';
 import { selectToday } from '../../../state/selectors/session';
 import type { Tone } from '../../../theme/colors';
+import { SPACING } from '../../../theme/spacing';
 import { useStackNavigation } from '../../routes';
 import { useDasText } from '../hooks/useDasText';
 
@@ -48,7 +53,7 @@ export function NextDasCard(): ReactNode {
   }
 
   const urgency = describeUrgency(countDays(today, row.dueDate), overdueCount, t);
-  const title = t('das.name', { month: formatMonth(row.month) });
+  const title = t('das.name', { month: formatMonth(row) });
   const details = [
     row.amount !== null && formatAmount(row.amount),
     row.isEstimate && t('das.estimated'),
@@ -57,15 +62,36 @@ export function NextDasCard(): ReactNode {
 
   return (
     <ListCard>
-      <ListRow
+      <Touchable
         aria-label={[title, ...details, urgency.label].join(', ')}
-        icon="calendar-clock-outline"
-        tone={urgency.tone}
-        title={title}
-        subtitle={capitalizeText(details.join(' · '))}
-        trailing={<Badge {...urgency} />}
         onPress={() => navigation.navigate('DasGuide', { year: getYear(row.month) })}
-      />
+        style={styles.row}
+      >
+        <IconCircle icon="calendar-clock-outline" tone={urgency.tone} />
+        <View style={styles.body}>
+          <SplitRow>
+            <View style={styles.text}>
+              <Text variant="label">{title}</Text>
+              <Text variant="caption" color="tertiary">
+                {capitalizeText(details.join(' · '))}
+              </Text>
+            </View>
+            <Badge {...urgency} />
+          </SplitRow>
+        </View>
+      </Touchable>
     </ListCard>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  body: { flex: 1 },
+  text: { flexShrink: 1, gap: 1 },
+});

@@ -38,7 +38,6 @@ export function PaymentDetailsSheet({ row, onClose }: DasMonthSheetProps): React
       <Button
         variant="dangerText"
         size="small"
-        icon="undo-variant"
         label={t('das.payment.unmark')}
         isLoading={isSaving}
         onPress={() => saveAndClose(clearDasPayments([row.month]))}

@@ -63,6 +63,7 @@ export function DasHistoryField({
             {t('profile.das.firstUnpaidMonth')}
           </Text>
           <MonthStepper
+            variant="inset"
             month={value < firstMonth ? firstMonth : value}
             firstMonth={firstMonth}
             lastMonth={lastMonth}
