@@ -12,10 +12,14 @@ import {
 } from '../../../test/backup';
 import { buildExpense, buildSale } from '../../../test/builders';
 import { createFakeServices, TEST_TODAY } from '../../../test/fakes/services';
+import { readImportFixture } from '../../../test/importFiles';
 import { createTestStore, openStore } from '../../../test/store';
+import { planImport } from '../../domain/import/planImport';
 import { DEFAULT_PREFERENCES } from '../../state/slices/preferences';
 import { exportBackup } from '../../state/thunks/backup';
 import { addSale } from '../../state/thunks/sales';
+import { commitImport } from '../../state/thunks/salesImport';
+import { parseSalesFile } from '../import/parseSalesFile';
 import { openDatabase } from '../storage/database';
 import { eraseAllData } from '../storage/eraseAllData';
 import { encodeUtf8 } from '../utf8';
@@ -50,6 +54,26 @@ test.each(['mei', 'cpf'] as const)('restores the %s scenario', async name => {
 
   await expectRoundTrip(await openStore(services));
 });
+
+test.each(['mercado-livre-sales.xlsx', 'shopee-orders.xlsx', 'pagbank-sales.csv'])(
+  'restores the records imported from %s',
+  async fileName => {
+    const source = await createTestStore();
+    const salesFile = await parseSalesFile(readImportFixture(fileName));
+    await source.store.dispatch(
+      commitImport({
+        fileName,
+        plan: await planImport(salesFile, source.store.getState(), '2026-12-31'),
+        defaults: { activity: 'resale', hasInvoice: false },
+        resolveCost: () => null,
+        replacedMonths: [],
+      }),
+    );
+    expect(source.store.getState().sales.byMonth).not.toEqual({});
+
+    await expectRoundTrip(source);
+  },
+);
 
 test.each([
   ['no records', {}],
