@@ -31,8 +31,8 @@ describe('parseCents', () => {
     },
   );
 
-  test('reads back any formatted amount', () => {
-    fc.assert(
+  test('reads back any formatted amount', async () => {
+    await fc.assert(
       fc.property(fc.integer({ min: 0, max: MAX_CENTS }), cents => {
         expect(parseCents(formatCents(cents))).toBe(cents);
       }),

@@ -104,8 +104,8 @@ describe('for any records', () => {
     withdrawals: fc.array(fc.record({ date, amount }).map(buildWithdrawal)),
   });
 
-  test('reserves, withdrawals and the free amount less the shortfall equal gross less refunds', () => {
-    fc.assert(
+  test('reserves, withdrawals and the free amount less the shortfall equal gross less refunds', async () => {
+    await fc.assert(
       fc.property(records, lists => {
         const { restockReserve, expenseReserve, withdrawals, withdrawableAmount, shortfall } =
           computeTreasury(computeTotals(lists));
@@ -118,8 +118,8 @@ describe('for any records', () => {
     );
   });
 
-  test('the months sum to the year', () => {
-    fc.assert(
+  test('the months sum to the year', async () => {
+    await fc.assert(
       fc.property(records, lists => {
         expect(selectYearTotals(buildStoredData(lists), 2026)).toEqual(computeTotals(lists));
       }),
@@ -127,8 +127,8 @@ describe('for any records', () => {
     );
   });
 
-  test('profit without refunds is the sum of the stored net profits', () => {
-    fc.assert(
+  test('profit without refunds is the sum of the stored net profits', async () => {
+    await fc.assert(
       fc.property(records, ({ sales }) => {
         expect(computeProfit(computeTotals({ sales }))).toBe(
           sumBy(sales, ({ netProfit }) => netProfit),

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import type { Cents } from '../../domain/money';
+import { MAX_CENTS, type Cents } from '../../domain/money';
+import { formatMoney } from '../../i18n/formatters';
 import { MoneyBox, type MoneyBoxProps } from './MoneyBox';
 import { useField, type FieldBinding } from './useField';
 
@@ -17,7 +18,12 @@ export function MoneyField<Values extends FieldValues>({
   return (
     <MoneyBox
       {...props}
-      {...useField<Values, Cents | null>({ control, name, errorValues, onValueChange })}
+      {...useField<Values, Cents | null>({
+        control,
+        name,
+        errorValues: { maximum: formatMoney(MAX_CENTS), ...errorValues },
+        onValueChange,
+      })}
     />
   );
 }

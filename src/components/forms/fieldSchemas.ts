@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { IsoDate } from '../../domain/dates';
-import { FULL_BASIS_POINTS, parseBasisPoints } from '../../domain/money';
+import { FULL_BASIS_POINTS, MAX_CENTS, parseBasisPoints } from '../../domain/money';
 import { MIN_RECORD_DATE } from '../../domain/records';
 import type { TranslationKey } from '../../i18n/i18n';
 
@@ -13,7 +13,9 @@ export function withMessage(key: TranslationKey): { error: string } {
 export const optionalMoneySchema = z
   .number()
   .nullable()
-  .transform(cents => cents ?? 0);
+  .transform(cents => cents ?? 0)
+  // The field refuses a larger typed amount, but a computed one can exceed it.
+  .refine(cents => cents <= MAX_CENTS, withMessage('errors.amountTooLarge'));
 
 export const positiveMoneySchema = optionalMoneySchema.refine(
   cents => cents > 0,

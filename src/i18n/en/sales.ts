@@ -8,6 +8,7 @@ export const sales: Translations['sales'] = {
   closeSearch: 'Close search',
   allChannels: 'All',
   untitled: 'Sale',
+  count_zero: 'No sales',
   count_one: '{{count}} sale',
   count_other: '{{count, integer}} sales',
   units_one: '{{count}} unit',

@@ -6,6 +6,7 @@ export const sales = {
   closeSearch: 'Fechar busca',
   allChannels: 'Todas',
   untitled: 'Venda',
+  count_zero: 'Nenhuma venda',
   count_one: '{{count}} venda',
   count_other: '{{count, integer}} vendas',
   units_one: '{{count}} un.',

@@ -5,7 +5,7 @@ import { ACTIVITIES, MODES, type Mode, type Profile } from '../../domain/records
 import { getAnnualCeiling, setAnnualCeiling } from '../../domain/tax/ceiling';
 import { listPastDueMonths } from '../../domain/tax/dasSchedule';
 import { DEFAULT_MONTHLY_EXEMPTION } from '../../domain/tax/tables';
-import { formatTaxId, isValidTaxId, normalizeTaxId } from '../../domain/taxId';
+import { formatTaxId, isValidTaxId, normalizeTaxId, getProfileTaxId } from '../../domain/taxId';
 import type { ProfileAnswers } from '../../state/thunks/setup';
 
 const fieldsSchema = z.object({
@@ -32,7 +32,7 @@ export function buildProfileFormValues(
   return {
     mode,
     displayName: profile?.displayName ?? '',
-    taxId: formatTaxId(mode, (mode === 'MEI' ? profile?.cnpj : profile?.cpf) ?? ''),
+    taxId: formatTaxId(mode, (profile && getProfileTaxId(profile)) ?? ''),
     activities: profile?.activities ?? [mode === 'MEI' ? 'resale' : 'service'],
     openingDate: profile?.openingDate ?? '',
     firstUnpaidDasMonth: null,

@@ -6,7 +6,7 @@ import { StackScreen } from '../../components/layout/StackScreen';
 import { ListCard } from '../../components/lists/ListCard';
 import { ListRow } from '../../components/lists/ListRow';
 import { SectionTitle } from '../../components/lists/SectionTitle';
-import { formatTaxId } from '../../domain/taxId';
+import { formatTaxId, getProfileTaxId } from '../../domain/taxId';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectProfile, selectSecurity } from '../../state/selectors/profile';
 import { securityUpdated } from '../../state/slices/security';
@@ -20,9 +20,10 @@ import { PreferencesCard } from './components/PreferencesCard';
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { mode, displayName, cnpj, cpf } = useAppSelector(selectProfile);
+  const profile = useAppSelector(selectProfile);
+  const { mode, displayName } = profile;
   const { biometricEnabled } = useAppSelector(selectSecurity);
-  const taxId = mode === 'MEI' ? cnpj : cpf;
+  const taxId = getProfileTaxId(profile);
 
   return (
     <StackScreen title={t('settings.title')}>

@@ -1,7 +1,6 @@
 import type { Mode, Profile } from '../../domain/records';
-import { getProfileTaxId } from '../../domain/reports/owner';
 import type { TaxPeriod, ReportSources } from '../../domain/reports/period';
-import { formatTaxId, TAX_ID_NAMES } from '../../domain/taxId';
+import { formatTaxId, TAX_ID_NAMES, getProfileTaxId } from '../../domain/taxId';
 import { html, type Html, type HtmlValue } from './html';
 import { describePeriod, formatNumericDate } from './labels';
 import { HEADER, PAGE } from './printLayout';

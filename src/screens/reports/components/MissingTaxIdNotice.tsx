@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/ui/Notice';
 import type { Profile } from '../../../domain/records';
-import { getProfileTaxId } from '../../../domain/reports/owner';
-import { TAX_ID_NAMES } from '../../../domain/taxId';
+import { TAX_ID_NAMES, getProfileTaxId } from '../../../domain/taxId';
 import { useStackNavigation } from '../../routes';
 
 /** Opens the profile while the report's header lacks the CNPJ or CPF, as it can after a mode switch. */

@@ -135,7 +135,13 @@ test('stores a sale marked as paid by a company in CPF mode', async () => {
 
 describe('a channel with a fixed fee', () => {
   beforeEach(async () => {
-    await openNewSale({ channels: [SHOPEE, PIX] });
+    await openNewSale({
+      channels: [
+        SHOPEE,
+        PIX,
+        { id: 'fair', name: 'Feira', feeBasisPoints: 10_000, fixedFee: 1_00 },
+      ],
+    });
     await pressControl('Shopee', 'radio');
   });
 
@@ -143,6 +149,14 @@ describe('a channel with a fixed fee', () => {
     await fillField('Total sale value', '128,00');
 
     expect(screen.getByLabelText(FEE_LABEL)).toHaveDisplayValue('R$ 29,60');
+  });
+
+  test('refuses a filled fee above the largest amount', async () => {
+    await pressControl('Feira', 'radio');
+    await fillField('Total sale value', '9.999.999,99');
+    await pressControl('Save sale');
+
+    expect(await screen.findByText('The largest amount is R$ 9.999.999,99.')).toBeOnTheScreen();
   });
 
   test('leaves a fee that the owner typed', async () => {
