@@ -9,6 +9,7 @@ import { selectCeilingOutlook, selectCeilingStatus } from '../../state/selectors
 import { selectEmptyMonthCount } from '../../state/selectors/priorRevenue';
 import { selectProfile } from '../../state/selectors/profile';
 import { selectCurrentYear } from '../../state/selectors/session';
+import { NotificationInvite } from '../alerts/components/NotificationInvite';
 import { CeilingChartCard } from './components/CeilingChartCard';
 import { CeilingOverview } from './components/CeilingOverview';
 import { CeilingSheet } from './components/CeilingSheet';
@@ -51,6 +52,7 @@ export function CeilingScreen(): ReactNode {
             <CeilingOverview status={status} outlook={outlook} openingDate={openingDate} />
             {emptyMonthCount > 0 && priorRevenueLink}
             <CeilingChartCard key={year} status={status} outlook={outlook} />
+            <NotificationInvite topic="limit" />
             <ExcessRules status={status} />
             {emptyMonthCount === 0 && priorRevenueLink}
           </>

@@ -8,6 +8,7 @@ import { getYear } from '../../domain/dates';
 import { useAppSelector } from '../../state/hooks';
 import { selectIncomeStatus } from '../../state/selectors/limits';
 import { selectCurrentMonth } from '../../state/selectors/session';
+import { NotificationInvite } from '../alerts/components/NotificationInvite';
 import { LedgerPeriodStepper } from '../records/components/LedgerPeriodStepper';
 import { ExemptionCard } from './components/ExemptionCard';
 import { IncomeMonths } from './components/IncomeMonths';
@@ -46,6 +47,7 @@ export function IncomeLimitScreen(): ReactNode {
             <IncomeNote status={status} />
           </LimitSummary>
         </Card>
+        <NotificationInvite topic="limit" />
         {estimate ? (
           <>
             <ExemptionCard

@@ -87,6 +87,13 @@ export const tours: Tour[] = [
       await captureState('exceeded-card');
       await pressControl(page, CEILING_CARD);
       await captureState('exceeded');
+      await pressControl(page, t('common.back'));
+      await pressControl(page, 'CPF', 'radio');
+      await submitSale(page, t, '5.020,00', '2026-08-02');
+      await captureState('missing-cpf');
+      await pressControl(page, INCOME_CARD);
+      await scrollScreen(page, 300);
+      await captureState('carried-tax');
     },
   },
   {

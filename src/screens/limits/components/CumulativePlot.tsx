@@ -17,6 +17,7 @@ const PADDING = { top: 24, bottom: 8 };
 const INNER_HEIGHT = PLOT_HEIGHT - PADDING.top - PADDING.bottom;
 /** Month numbers, with half a column at each end. */
 const X_DOMAIN: [number, number] = [0.5, 12.5];
+const GRID_FRACTIONS = [0, 0.25, 0.5, 0.75, 1];
 const DASH_INTERVALS = [5, 5];
 
 export interface CumulativePlotProps {
@@ -32,14 +33,16 @@ export function CumulativePlot({ points, limit, selectedMonth }: CumulativePlotP
   const totals = points.map(({ total }) => total);
   const minValue = Math.min(0, ...totals);
   const maxValue = Math.max(1, limit, ...totals);
-  const limitHeight = (INNER_HEIGHT * (limit - minValue)) / (maxValue - minValue);
+  // victory-native widens any other y domain to round numbers, which would move the line away from its label.
+  const toFraction = (value: Cents): number => (value - minValue) / (maxValue - minValue);
+  const limitFraction = toFraction(limit);
 
   // The first row is the start of the year, so a month's row index is its month number.
   const data = [
-    { x: X_DOMAIN[0], total: 0, limit },
-    ...points.map(({ month, total }) => ({ x: getMonthNumber(month), total, limit })),
-    { x: X_DOMAIN[1], total: null, limit },
-  ];
+    { x: X_DOMAIN[0], total: toFraction(0) },
+    ...points.map(({ month, total }) => ({ x: getMonthNumber(month), total: toFraction(total) })),
+    { x: X_DOMAIN[1], total: null },
+  ].map(row => ({ ...row, limit: limitFraction }));
   const lastRecordedIndex = points.filter(({ isProjected }) => !isProjected).length;
   const selectedIndex = getMonthNumber(selectedMonth);
 
@@ -50,9 +53,11 @@ export function CumulativePlot({ points, limit, selectedMonth }: CumulativePlotP
         xKey="x"
         yKeys={['total', 'limit']}
         padding={PADDING}
-        domain={{ x: X_DOMAIN, y: [minValue, maxValue] }}
+        domain={{ x: X_DOMAIN, y: [0, 1] }}
         xAxis={{ lineWidth: 0, tickCount: 0, labelOffset: 0 }}
-        yAxis={[{ lineWidth: 0, tickValues: [minValue, maxValue], labelOffset: 0 }]}
+        yAxis={[
+          { lineWidth: 0.5, lineColor: colors.border, tickValues: GRID_FRACTIONS, labelOffset: 0 },
+        ]}
         // Unlike the children, these are not clipped where they touch the edge of the domain.
         renderOutside={({ points: series }) => {
           const selectedPoints = series.total.slice(selectedIndex, selectedIndex + 1);
@@ -83,7 +88,7 @@ export function CumulativePlot({ points, limit, selectedMonth }: CumulativePlotP
         {({ points: series, yScale }) => (
           <Area
             points={series.total.slice(0, lastRecordedIndex + 1)}
-            y0={yScale(0)}
+            y0={yScale(toFraction(0))}
             color={colors.greenFill}
             opacity={0.2}
           />
@@ -92,7 +97,10 @@ export function CumulativePlot({ points, limit, selectedMonth }: CumulativePlotP
       <Text
         variant="compact"
         color="red"
-        style={[styles.limitLabel, { bottom: PADDING.bottom + limitHeight + SPACING.xs }]}
+        style={[
+          styles.limitLabel,
+          { bottom: PADDING.bottom + INNER_HEIGHT * limitFraction + SPACING.xs },
+        ]}
       >
         {t('limits.chart.limit', { amount: formatMoney(limit) })}
       </Text>
@@ -102,5 +110,5 @@ export function CumulativePlot({ points, limit, selectedMonth }: CumulativePlotP
 
 const styles = StyleSheet.create({
   plot: { position: 'absolute', width: '100%', height: PLOT_HEIGHT, pointerEvents: 'none' },
-  limitLabel: { position: 'absolute' },
+  limitLabel: { position: 'absolute', left: SPACING.xs },
 });

@@ -27,7 +27,8 @@ export function usePriorRevenueQuestion(): (
     const actions: UnknownAction[] = [];
     for (const { month, amount } of listRevenueChanges(input, previousSale)) {
       const entry = priorRevenue[month];
-      if (!entry || sumBreakdown(entry.revenue) === 0) {
+      const total = entry ? sumBreakdown(entry.revenue) : 0;
+      if (!entry || total === 0) {
         continue;
       }
       const direction = amount > 0 ? 'increase' : 'decrease';
@@ -35,8 +36,8 @@ export function usePriorRevenueQuestion(): (
         icon: 'calendar-question-outline',
         title: t(`limits.question.title.${direction}`, { month: formatDate(month, 'monthYear') }),
         message: t(`limits.question.message.${direction}`, {
-          total: formatMoney(sumBreakdown(entry.revenue)),
-          amount: formatMoney(Math.abs(amount)),
+          total: formatMoney(total),
+          amount: formatMoney(Math.abs(Math.min(amount, total))),
         }),
         confirmLabel: t(`limits.question.yes.${direction}`),
         cancelLabel: t(`limits.question.no.${direction}`),
