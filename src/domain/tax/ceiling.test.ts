@@ -1,4 +1,10 @@
-import { getAnnualCeiling, getStatutoryCeiling, prorateCeiling, setAnnualCeiling } from './ceiling';
+import {
+  getAnnualCeiling,
+  getStatutoryCeiling,
+  listCeilingYears,
+  prorateCeiling,
+  setAnnualCeiling,
+} from './ceiling';
 
 test.each([
   [2019, 81_000_00],
@@ -34,3 +40,7 @@ test.each([
     expect(prorateCeiling(ceiling, openingDate, 2027)).toBe(expected);
   },
 );
+
+test('lists the years back to the opening', () => {
+  expect(listCeilingYears('2025-03-10', 2027)).toEqual([2027, 2026, 2025]);
+});

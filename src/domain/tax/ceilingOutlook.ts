@@ -28,9 +28,7 @@ export interface Projection {
 export interface CeilingOutlook {
   /** Today's position in the months that the limit covers, or null before them. */
   elapsedFraction: number | null;
-  /** The months that the limit still covers, the current one included. */
-  remainingMonthCount: number;
-  /** The remaining amount divided by `remainingMonthCount`, rounded down. */
+  /** The remaining amount divided among the months that the limit still covers, the current one included. */
   monthlyAllowance: Cents;
   /** Null while there is too little data. */
   projection: Projection | null;
@@ -88,7 +86,6 @@ export function computeCeilingOutlook(
     elapsedFraction: hasStarted
       ? countDays(firstDate, today) / countDays(firstDate, `${status.year}-12-31`)
       : null,
-    remainingMonthCount,
     monthlyAllowance: Math.floor(status.remaining / remainingMonthCount),
     projection: projectRevenue(status, options),
   };

@@ -32,9 +32,8 @@ export const limits: Translations['limits'] = {
     prorated_other: 'Limit prorated to {{count}} months, for an opening in {{month}}.',
     remaining: 'Remaining',
     remainingCaption: 'until 31 December',
-    allowance: 'You can sell',
-    allowanceCaption_one: 'in December',
-    allowanceCaption_other: 'a month for {{count}} months',
+    allowance: 'Per month',
+    allowanceCaption: 'is what you can sell',
   },
   projection: {
     within: 'At this pace the year ends near {{amount}}, within the limit.',
@@ -154,7 +153,6 @@ export const limits: Translations['limits'] = {
   },
   months: {
     title: 'Months of {{year}}',
-    percent: '{{percent, integer}}% of your limit',
     tax: 'Tax {{amount}}',
     noTax: 'No Carnê-Leão',
   },

@@ -30,9 +30,8 @@ export const limits = {
     prorated_other: 'Limite proporcional a {{count}} meses, pela abertura em {{month}}.',
     remaining: 'Restam',
     remainingCaption: 'até 31 de dezembro',
-    allowance: 'Pode vender',
-    allowanceCaption_one: 'em dezembro',
-    allowanceCaption_other: 'por mês, por {{count}} meses',
+    allowance: 'Por mês',
+    allowanceCaption: 'é o que dá para vender',
   },
   projection: {
     within: 'Neste ritmo, o ano fecha perto de {{amount}}, dentro do limite.',
@@ -152,7 +151,6 @@ export const limits = {
   },
   months: {
     title: 'Meses de {{year}}',
-    percent: '{{percent, integer}}% do seu limite',
     tax: 'Imposto {{amount}}',
     noTax: 'Sem Carnê-Leão',
   },

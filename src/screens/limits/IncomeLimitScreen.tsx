@@ -47,7 +47,6 @@ export function IncomeLimitScreen(): ReactNode {
             <IncomeNote status={status} />
           </LimitSummary>
         </Card>
-        <NotificationInvite topic="limit" />
         {estimate ? (
           <>
             <ExemptionCard
@@ -59,6 +58,7 @@ export function IncomeLimitScreen(): ReactNode {
         ) : (
           <Notice tone="neutral" message={t('limits.tax.unavailable')} />
         )}
+        <NotificationInvite topic="limit" />
         <IncomeMonths year={getYear(month)} />
       </ScrollBody>
       {isEditing && <MonthlyLimitSheet onClose={() => setIsEditing(false)} />}

@@ -30,7 +30,7 @@ import {
   type PriorRevenueFormValues,
 } from './priorRevenueForm';
 
-export function PriorRevenueScreen({ route }: ScreenProps<'PriorRevenue'>): ReactNode {
+export function PriorRevenueScreen({ route, navigation }: ScreenProps<'PriorRevenue'>): ReactNode {
   const { year } = route.params;
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -62,6 +62,10 @@ export function PriorRevenueScreen({ route }: ScreenProps<'PriorRevenue'>): Reac
   }
 
   const [saveTotals, isSaving] = useAsyncAction(async () => {
+    // The screen still takes taps during its closing animation.
+    if (!navigation.isFocused()) {
+      return;
+    }
     const entries = buildPriorRevenue(getValues());
     const isStored = await dispatch(
       commitActions(priorRevenueRemoved(months), priorRevenueSaved(entries)),

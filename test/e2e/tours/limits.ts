@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
-import { enterPin, fillField, pickDate, pressControl } from '../support/actions';
+import { enterPin, fillField, getControl, pickDate, pressControl } from '../support/actions';
 import { scrollScreen, type Tour } from '../support/tour';
 
 const CEILING_CARD = /^(Limite do MEI em|MEI ceiling in)/;
@@ -26,6 +26,12 @@ async function submitSale(page: Page, t: TFunction, amount: string, date: string
   await pressControl(page, t('records.sales.save'));
 }
 
+async function dismissAlerts(page: Page, t: TFunction) {
+  do {
+    await pressControl(page, t('alerts.dismiss'));
+  } while (await getControl(page, t('alerts.dismiss')).isVisible());
+}
+
 async function editCeiling(page: Page, t: TFunction, amount: string) {
   await pressControl(page, t('limits.edit'));
   await fillField(page, t('profile.limit.MEI', { year: 2026 }), amount);
@@ -41,8 +47,9 @@ export const tours: Tour[] = [
       await pressControl(page, CEILING_CARD);
       await captureState('year');
       await pressControl(page, /(dezembro|December): R\$/);
-      await scrollScreen(page);
       await captureState('projection');
+      await scrollScreen(page);
+      await captureState('rules');
       await scrollScreen(page, -2_000);
       await pressControl(page, t('common.previous.year'));
       await captureState('opening-year');
@@ -78,18 +85,19 @@ export const tours: Tour[] = [
       await fillField(page, /^Jan/, '5.200,00');
       await fillField(page, /^Mar/, '6.480,50');
       await pressControl(page, /^(Dividir março|Split March)/);
-      await scrollScreen(page);
       await captureState('split');
       await pressControl(page, t('limits.prior.save'));
       await submitSale(page, t, '9.999.999,99', '2026-01-05');
       await captureState('question');
       await pressControl(page, t('limits.question.no.increase'));
+      await dismissAlerts(page, t);
       await captureState('exceeded-card');
       await pressControl(page, CEILING_CARD);
       await captureState('exceeded');
       await pressControl(page, t('common.back'));
       await pressControl(page, 'CPF', 'radio');
       await submitSale(page, t, '5.020,00', '2026-08-02');
+      await dismissAlerts(page, t);
       await captureState('missing-cpf');
       await pressControl(page, INCOME_CARD);
       await scrollScreen(page, 300);
@@ -111,6 +119,7 @@ export const tours: Tour[] = [
       await pressControl(page, /^(Usar o valor da lei|Use the legal figure)/);
       await pressControl(page, t('common.back'));
       await submitSale(page, t, '4.800,00', '2026-10-13');
+      await dismissAlerts(page, t);
       await captureState('card-taxed');
       await pressControl(page, INCOME_CARD);
       await page.getByText(t('limits.tax.steps.tax')).scrollIntoViewIfNeeded();

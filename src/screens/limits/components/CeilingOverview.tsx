@@ -47,7 +47,7 @@ function CeilingBalance({ status, outlook }: CeilingYearProps): ReactNode {
         tone="indigo"
         label={t('limits.ceiling.allowance')}
         value={outlook.monthlyAllowance}
-        caption={t('limits.ceiling.allowanceCaption', { count: outlook.remainingMonthCount })}
+        caption={t('limits.ceiling.allowanceCaption')}
       />
     </Columns>
   );

@@ -32,7 +32,7 @@ function IncomeMonthRow({ status }: { status: IncomeStatus }): ReactNode {
       icon={TONE_ICONS[tone]}
       tone={tone}
       title={capitalizeText(formatDate(month, 'month'))}
-      subtitle={t('limits.months.percent', { percent })}
+      subtitle={t('limits.percentUsed', { percent })}
       value={formatMoney(used)}
       valueCaption={estimate ? taxText : undefined}
       valueCaptionColor={tax > 0 ? 'red' : 'tertiary'}
