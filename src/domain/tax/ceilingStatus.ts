@@ -11,7 +11,7 @@ type ToleratedExcessOutcome = 'exitNextYear' | 'taxOnly';
  * `uncertain` is an excess whose outcome would differ without the revenue dated before the opening.
  * `withinLaw` is an excess only over a limit that the owner set below the statutory one.
  */
-export type ExcessOutcome = ToleratedExcessOutcome | 'retroactiveExit' | 'uncertain' | 'withinLaw';
+type ExcessOutcome = ToleratedExcessOutcome | 'retroactiveExit' | 'uncertain' | 'withinLaw';
 
 export interface CeilingStatus extends LimitProgress {
   year: number;

@@ -1,5 +1,5 @@
 import { buildPriorEntry } from '../../../test/priorRevenue';
-import { deductFromPriorRevenue, listRevenueChanges } from './priorRevenue';
+import { subtractFromPriorRevenue, listRevenueChanges } from './priorRevenue';
 import { createEmptyBreakdown } from './revenue';
 
 describe('listRevenueChanges', () => {
@@ -27,34 +27,34 @@ describe('listRevenueChanges', () => {
   });
 });
 
-describe('deductFromPriorRevenue', () => {
+describe('subtractFromPriorRevenue', () => {
   const entry = buildPriorEntry('2026-03', {
     resale: { withInvoice: 0, withoutInvoice: 500_00 },
     service: { withInvoice: 100_00, withoutInvoice: 50_00 },
   });
-  const deductAmount = (amount: number) =>
-    deductFromPriorRevenue(entry, amount, { activity: 'service', hasInvoice: true }).revenue;
+  const subtractAmount = (amount: number) =>
+    subtractFromPriorRevenue(entry, amount, { activity: 'service', hasInvoice: true }).revenue;
 
   test("takes the amount from the sale's category", () => {
-    expect(deductAmount(30_00)).toEqual({
+    expect(subtractAmount(30_00)).toEqual({
       ...entry.revenue,
       service: { withInvoice: 70_00, withoutInvoice: 50_00 },
     });
   });
 
   test("takes the rest from the sale's activity before any other", () => {
-    expect(deductAmount(160_00)).toMatchObject({
+    expect(subtractAmount(160_00)).toMatchObject({
       resale: { withoutInvoice: 490_00 },
       service: { withInvoice: 0, withoutInvoice: 0 },
     });
   });
 
   test('stops at zero', () => {
-    expect(deductAmount(9_000_00)).toEqual(createEmptyBreakdown());
+    expect(subtractAmount(9_000_00)).toEqual(createEmptyBreakdown());
   });
 
   test("adds a negative amount back to the sale's category", () => {
-    expect(deductAmount(-30_00)).toEqual({
+    expect(subtractAmount(-30_00)).toEqual({
       ...entry.revenue,
       service: { withInvoice: 130_00, withoutInvoice: 50_00 },
     });

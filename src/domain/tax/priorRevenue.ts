@@ -56,7 +56,7 @@ export function listRevenueChanges(
  * Returns `entry` less `amount`, taken from the category of `sale`, then from its activity, then from the others.
  * No figure goes below zero. A negative `amount` is added to the category of `sale`.
  */
-export function deductFromPriorRevenue(
+export function subtractFromPriorRevenue(
   entry: PriorRevenue,
   amount: Cents,
   sale: Pick<Sale, 'activity' | 'hasInvoice'>,

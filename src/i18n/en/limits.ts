@@ -160,8 +160,6 @@ export const limits: Translations['limits'] = {
     title: 'Limits',
     ceilingSection: 'Annual MEI ceiling',
     incomeSection: 'Self-employed work (CPF)',
-    monthlyLimit: 'Your limit',
-    perMonth: 'Per month',
     explanation:
       'We alert you at 80% and at 100%. Editing a limit here does not change what the law charges.',
   },

@@ -158,8 +158,6 @@ export const limits = {
     title: 'Limites',
     ceilingSection: 'Limite anual do MEI',
     incomeSection: 'Trabalho por conta própria (CPF)',
-    monthlyLimit: 'Seu limite',
-    perMonth: 'Por mês',
     explanation:
       'Avisamos quando você chegar a 80% e a 100%. Alterar um limite aqui não muda o que a lei cobra.',
   },

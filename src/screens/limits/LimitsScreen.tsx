@@ -51,9 +51,8 @@ export function LimitsScreen(): ReactNode {
           <ListRow
             icon={MODE_ICONS.CPF}
             tone={mode === 'CPF' ? 'green' : 'neutral'}
-            title={t('limits.settings.monthlyLimit')}
-            subtitle={t('limits.settings.perMonth')}
-            value={formatMoney(monthlyExemption)}
+            title={formatMoney(monthlyExemption)}
+            subtitle={t('profile.limit.CPF')}
             hasChevron
             onPress={() => setIsEditing(true)}
           />

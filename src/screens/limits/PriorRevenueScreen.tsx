@@ -53,7 +53,7 @@ export function PriorRevenueScreen({ route, navigation }: ScreenProps<'PriorReve
     compute: (values: PriorRevenueFormValues) => values.months.some(isUnanswered),
   });
 
-  function zeroUnansweredMonths(): void {
+  function setUnansweredMonthsToZero(): void {
     getValues('months').forEach((values, index) => {
       if (isUnanswered(values)) {
         update(index, { month: values.month, total: 0, parts: [] });
@@ -115,7 +115,7 @@ export function PriorRevenueScreen({ route, navigation }: ScreenProps<'PriorReve
               variant="tonal"
               size="small"
               label={t('limits.prior.noSales')}
-              onPress={zeroUnansweredMonths}
+              onPress={setUnansweredMonthsToZero}
             />
           )}
         </Card>

@@ -175,7 +175,7 @@ describe('CPF limit', () => {
     await pressControl('Settings');
     await pressControl(/^Limits/);
 
-    expect(screen.getByRole('button', { name: /^Your limit, Per month/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /Your monthly limit$/ })).toBeOnTheScreen();
     expect(screen.queryByText(/ceiling/)).toBeNull();
   });
 });

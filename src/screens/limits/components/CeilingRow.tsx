@@ -17,9 +17,8 @@ export function CeilingRow({ year, onPress }: { year: number; onPress(): void })
     <ListRow
       icon={isStatutory ? 'scale-balance' : 'pencil-outline'}
       tone={isCurrentYear ? 'green' : 'neutral'}
-      title={String(year)}
+      title={`${year}: ${formatMoney(ceiling)}`}
       subtitle={isStatutory ? t('limits.setByLaw') : t('limits.setByOwner')}
-      value={formatMoney(ceiling)}
       hasChevron
       onPress={onPress}
     />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../../../components/overlays/ConfirmationProvider';
 import type { Sale } from '../../../domain/records';
 import type { SaleInput } from '../../../domain/sale';
-import { deductFromPriorRevenue, listRevenueChanges } from '../../../domain/tax/priorRevenue';
+import { subtractFromPriorRevenue, listRevenueChanges } from '../../../domain/tax/priorRevenue';
 import { sumBreakdown } from '../../../domain/tax/revenue';
 import { formatMoney } from '../../../i18n/formatters';
 import { useDateFormat } from '../../../i18n/useDateFormat';
@@ -46,7 +46,7 @@ export function usePriorRevenueQuestion(): (
         return null;
       }
       if (answer === 'confirmed') {
-        actions.push(priorRevenueSaved([deductFromPriorRevenue(entry, amount, input)]));
+        actions.push(priorRevenueSaved([subtractFromPriorRevenue(entry, amount, input)]));
       }
     }
     return actions;
