@@ -10,6 +10,7 @@ import {
 } from '../dates';
 import { getDasRow, type DasSources } from './das';
 import { isUnpaid } from './dasSchedule';
+import { getDeclarationDueDate } from './declaration';
 
 export const REMINDER_LEAD_DAYS = 3;
 const REMINDER_HOUR = 9;
@@ -48,7 +49,7 @@ function listDeclarationReminders({ profile: { openingDate }, today }: DasSource
     .filter(year => openingDate && year >= getYear(openingDate))
     .flatMap(year => {
       const period = String(year);
-      const dueDate = `${year + 1}-05-31`;
+      const dueDate = getDeclarationDueDate(year);
       return [
         { kind: 'declarationOpen', period, dueDate, fireAt: getFireTime(`${year + 1}-05-02`) },
         { kind: 'declarationSoon', period, dueDate, fireAt: getAdvanceFireTime(dueDate) },

@@ -129,14 +129,19 @@ describe('the mode switch', () => {
     expect(screen.queryByText(/DAS|[Cc]eiling/)).toBeNull();
   });
 
-  test('removes the DAS route in CPF mode', async () => {
+  test.each([
+    ['DAS', NEXT_DAS_LABEL],
+    ['ceiling', /MEI ceiling in 2026/],
+  ])('removes the open %s route in CPF mode', async (_name, cardName) => {
     const launchStore = jest.spyOn(launch, 'launchStore');
-    await openGuide();
-    const { store } = await launchStore.mock.results[0].value;
+    await renderApp({ dasPayments: PAID_THROUGH_AUGUST });
+    const { store } = await launchStore.mock.results.at(-1)!.value;
+    await pressControl(cardName);
+    expect(screen.queryByRole('tab', { name: 'Home' })).toBeNull();
 
     await act(() => void store.dispatch(profileUpdated({ mode: 'CPF' })));
 
-    expect(screen.queryByText('DAS guide', { includeHiddenElements: true })).toBeNull();
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeOnTheScreen();
   });
 
   test('loses no data or reminder on the way back to MEI mode', async () => {
