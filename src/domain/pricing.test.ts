@@ -42,12 +42,12 @@ test('breaks even at 66,67 with costs of 60,00 and a fee of 10%', () => {
   expect(buildPriceList(COSTS, [buildChannel(1000)], 3000).quotes[0].breakEvenPrice).toBe(66_67);
 });
 
-test('finds the same prices as a search from one cent', () => {
+test('finds the same prices as a search from one cent', async () => {
   const amount = fc.integer({ min: 0, max: 100 });
   const basisPoints = fc.integer({ min: 0, max: 4_900 });
   const unitCosts = fc.record({ unitCost: amount, packaging: amount, shipping: amount });
 
-  fc.assert(
+  await fc.assert(
     fc.property(unitCosts, basisPoints, amount, basisPoints, (costs, fee, fixedFee, margin) => {
       const channel = buildChannel(fee, fixedFee);
 

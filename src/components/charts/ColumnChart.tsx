@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { RADII, SPACING } from '../../theme/spacing';
 import { createStyles } from '../../theme/theme';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
 import { ColumnBars, type ChartBar } from './ColumnBars';
 import { buildValueAxis } from './valueAxis';
 
@@ -118,24 +117,25 @@ export function ColumnChart({ columns, selectedKey, onSelect }: ColumnChartProps
             weight: isSelected ? 'semibold' : 'regular',
           } as const;
           return (
-            <Touchable
-              key={column.key}
-              aria-label={column.accessibilityLabel}
-              disabled={column.isDisabled}
-              onPress={() => onSelect(column.key)}
-              style={styles.column}
-            >
-              <View style={[styles.barArea, { paddingTop: getBarTop(column) }]}>
+            <View key={column.key} style={styles.column}>
+              <View aria-hidden style={[styles.barArea, { paddingTop: getBarTop(column) }]}>
                 {column.valueLabel !== undefined && (
                   <Text {...labelProps}>{column.valueLabel}</Text>
                 )}
               </View>
-              <View style={[styles.axisLabel, isSelected && styles.selectedAxisLabel]}>
+              <View aria-hidden style={[styles.axisLabel, isSelected && styles.selectedAxisLabel]}>
                 <Text {...labelProps} color={isSelected ? 'green' : 'tertiary'}>
                   {column.axisLabel}
                 </Text>
               </View>
-            </Touchable>
+              <Pressable
+                role="button"
+                aria-label={column.accessibilityLabel}
+                disabled={column.isDisabled}
+                onPress={() => onSelect(column.key)}
+                style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.pressed]}
+              />
+            </View>
           );
         })}
       </View>
@@ -163,4 +163,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADII.field,
   },
   selectedAxisLabel: { backgroundColor: colors.greenTint },
+  pressed: { backgroundColor: colors.surface, opacity: 0.4 },
 }));

@@ -56,7 +56,7 @@ test("steps through the cumulative profit with a screen reader's action", async 
 test("opens the calculation of a channel's profit", async () => {
   await openInsights();
 
-  await pressControl('Shopee, 1 sale · 50% margin, R$ 50,00');
+  await pressControl('Shopee, R$ 50,00, 1 sale · 50% margin');
 
   expect((await findSheet('Shopee')).getByText('Fees').parent).toHaveTextContent(/-R\$ 20,00/);
 });

@@ -1,8 +1,19 @@
 import * as fc from 'fast-check';
 import { buildSale } from '../../../test/builders';
+import { TEST_TODAY } from '../../../test/fakes/services';
+import { createTestStore } from '../../../test/store';
+import { listRecords } from '../../domain/collection';
 import { shiftDate } from '../../domain/dates';
+import { listAddedLines, planImport } from '../../domain/import/planImport';
+import {
+  createCostResolver,
+  listProducts,
+  NO_COST_ANSWERS,
+} from '../../domain/import/productCosts';
 import { ACTIVITIES } from '../../domain/records';
 import { computeFee } from '../../domain/sale';
+import { computeTotals } from '../../domain/totals';
+import { commitImport } from '../../state/thunks/salesImport';
 import { parseSalesFile } from '../import/parseSalesFile';
 import { encodeUtf8 } from '../utf8';
 import { generateRecordsCsv } from './recordsCsv';
@@ -42,7 +53,33 @@ const anySale = fc
     hasInvoice: fc.boolean(),
     payerType: fc.constantFrom(undefined, 'company'),
   })
-  .map(({ fee, ...fields }) => buildSale({ ...fields, ...fee }));
+  .map(({ fee, ...fields }) => buildSale({ ...fields, ...fee }))
+  // The import reads the empty cost of a service as zero.
+  .filter(sale => sale.activity !== 'service' || sale.unitCost !== null);
+
+function exportAndParse(sales) {
+  const chunks = generateRecordsCsv('sales', sales, { channelNames: CHANNEL_NAMES });
+  return parseSalesFile(encodeUtf8([...chunks].join('')));
+}
+
+async function importIntoEmptyStore(salesFile) {
+  const { store } = await createTestStore();
+  const plan = planImport(salesFile, store.getState(), TEST_TODAY);
+  const products = listProducts(
+    listAddedLines(plan).map(line => line.values),
+    [],
+  );
+  await store.dispatch(
+    commitImport({
+      plan,
+      fileName: 'sobra-vendas-tudo.csv',
+      defaults: { activity: 'resale', hasInvoice: false },
+      resolveCost: createCostResolver(products, NO_COST_ANSWERS),
+      replacedMonths: [],
+    }),
+  );
+  return listRecords(store.getState().sales);
+}
 
 function toExpectedOrder(sale) {
   return {
@@ -66,13 +103,22 @@ function toExpectedOrder(sale) {
 test('imports exported sales with the same values', async () => {
   await fc.assert(
     fc.asyncProperty(fc.array(anySale, { minLength: 1 }), async sales => {
-      const csv = [...generateRecordsCsv('sales', sales, { channelNames: CHANNEL_NAMES })].join('');
-
-      const { orders } = await parseSalesFile(encodeUtf8(csv));
+      const { orders } = await exportAndParse(sales);
 
       const oldestFirst = sales.toSorted((first, second) => first.date.localeCompare(second.date));
       expect(orders).toMatchObject(oldestFirst.map(toExpectedOrder));
     }),
     { seed: 1, numRuns: 200 },
+  );
+});
+
+test('stores exported sales with the same totals', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.array(anySale, { minLength: 1 }), async sales => {
+      const importedSales = await importIntoEmptyStore(await exportAndParse(sales));
+
+      expect(computeTotals({ sales: importedSales })).toEqual(computeTotals({ sales }));
+    }),
+    { seed: 1, numRuns: 50 },
   );
 });

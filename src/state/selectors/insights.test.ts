@@ -145,8 +145,8 @@ describe('selectProfitBreakdown', () => {
   test.each([
     ['month', CURRENT_MONTH, state => selectMonthTotals(state, '2026-10')],
     ['year', CURRENT_YEAR, state => selectYearTotals(state, 2026)],
-  ])("adds up to the dashboard's profit of the %s", (_, period, selectTotals) => {
-    fc.assert(
+  ])("adds up to the dashboard's profit of the %s", async (_, period, selectTotals) => {
+    await fc.assert(
       fc.property(anyState, fc.constantFrom('channels', 'products'), (state, grouping) => {
         const breakdown = selectProfitBreakdown(state, period);
         const groups = [...breakdown[grouping], breakdown.missingCost, breakdown.unlinkedRefunds];

@@ -2,6 +2,12 @@ import type { Page } from '@playwright/test';
 import { fillField, getControl, pickDate, pressControl } from '../support/actions';
 import { scrollScreen, type Tour } from '../support/tour';
 
+const FILE_WITHOUT_COSTS = {
+  name: 'vendas.csv',
+  mimeType: 'text/csv',
+  buffer: Buffer.from('Data;Produto;Valor\n13/10/2026;Mini ventilador;240,00'),
+};
+
 async function scrollToCard(page: Page, title: string) {
   await getControl(page, title, 'heading').evaluate(heading => {
     heading.style.scrollMarginTop = '28px';
@@ -34,6 +40,22 @@ export const tours: Tour[] = [
       await captureState('touched');
       await scrollToCard(page, t('insights.byMonth'));
       await captureState('months');
+    },
+  },
+  {
+    name: 'insights-missing-cost',
+    options: { scenario: 'mei' },
+    async visitStates({ page, t, captureState }) {
+      await pressControl(page, t('dashboard.shortcuts.Import'));
+      page.once('filechooser', chooser => chooser.setFiles(FILE_WITHOUT_COSTS));
+      await pressControl(page, /^(Escolher|Choose) .*(arquivo|file)$/);
+      await pressControl(page, t('salesImport.review.import', { count: 1 }));
+      await pressControl(page, t('salesImport.done.viewSales'));
+      await pressControl(page, t('common.tabs.Dashboard'), 'tab');
+      await pressControl(page, t('dashboard.openInsights'));
+      await captureState('overview');
+      await scrollToCard(page, t('insights.margin.title'));
+      await captureState('channels');
     },
   },
   {

@@ -39,6 +39,7 @@ export function RankingRow({ item, position, barFraction, onPress }: RankingRowP
   const styles = useStyles();
   const { title, icon, kind, totals } = item;
   const profit = computeProfit(totals);
+  const name = icon ? title : `${position}. ${title}`;
   const isLoss = profit < 0;
   const description = describeItem(item, t);
   const tone = (
@@ -47,7 +48,7 @@ export function RankingRow({ item, position, barFraction, onPress }: RankingRowP
 
   return (
     <Touchable
-      aria-label={`${title}, ${description}, ${formatMoney(profit)}`}
+      aria-label={`${name}, ${formatMoney(profit)}, ${description}`}
       onPress={onPress}
       style={styles.row}
     >

@@ -38,20 +38,21 @@ export function PriceListCard({ priceList }: { priceList: PriceList }): ReactNod
             onPress={() => setSelectedQuote(quote)}
           />
         ))}
-        {priceList.unpriced.map(({ channel, reason }) => (
-          <ListRow
-            key={channel.id}
-            {...buildChannelRowProps(channel, t)}
-            aria-label={`${channel.name}, ${t(`pricing.unpriced.${reason}`)}`}
-            trailing={
-              <Badge
-                tone={reason === 'missingFee' ? 'amber' : 'red'}
-                label={t(`pricing.unpriced.${reason}`)}
-              />
-            }
-            onPress={() => navigation.navigate('ChannelForm', { channelId: channel.id })}
-          />
-        ))}
+        {priceList.unpriced.map(({ channel, reason }) => {
+          const rowProps = buildChannelRowProps(channel, t);
+          const reasonText = t(`pricing.unpriced.${reason}`);
+          return (
+            <ListRow
+              key={channel.id}
+              {...rowProps}
+              aria-label={`${rowProps.title}, ${rowProps.subtitle}, ${reasonText}`}
+              trailing={
+                <Badge tone={reason === 'missingFee' ? 'amber' : 'red'} label={reasonText} />
+              }
+              onPress={() => navigation.navigate('ChannelForm', { channelId: channel.id })}
+            />
+          );
+        })}
       </ListCard>
       {selectedQuote && (
         <QuoteSheet
