@@ -40,7 +40,7 @@ describe('totals', () => {
   ])('previews the profit that the totals give with %s', (_case, amounts, expectedProfit) => {
     const totals = computeTotals({ sales: [sale], refunds: [buildRefund(amounts)] });
 
-    expect(computeRemainingProfit(sale, [amounts])).toBe(expectedProfit);
+    expect(computeRemainingProfit({ sale, otherRefunds: [] }, amounts)).toBe(expectedProfit);
     expect(computeProfit(totals)).toBe(expectedProfit);
   });
 });

@@ -58,9 +58,12 @@ export function computeRefundLimits(
   };
 }
 
-/** Returns the net profit of `sale` after `refunds`. */
-export function computeRemainingProfit(sale: Sale, refunds: readonly RefundAmounts[]): Cents {
-  return sale.netProfit - sumBy(refunds, computeRefundLoss);
+/** Returns the net profit of the sale after its other refunds and `refund`. */
+export function computeRemainingProfit(
+  { sale, otherRefunds }: LinkedSale,
+  refund: RefundAmounts,
+): Cents {
+  return sale.netProfit - sumBy([...otherRefunds, refund], computeRefundLoss);
 }
 
 /** A cancellation is deducted in the month of its sale, a return in its own (Res. CGSN 140, arts. 17 and 18). */

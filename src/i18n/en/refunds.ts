@@ -9,11 +9,11 @@ export const refunds: Translations['refunds'] = {
     cancellation: 'Cancellation',
   },
   summary: {
-    refunded: 'Refunded in {{year}}',
-    count_one: '{{count}} refund',
-    count_other: '{{count, integer}} refunds',
+    refunded: 'Refunded',
+    count_one: '{{count}} refund in {{year}}',
+    count_other: '{{count, integer}} refunds in {{year}}',
     recovered: 'Recovered',
-    recoveredCaption: 'In stock and fees',
+    recoveredCaption: 'Stock and fees',
   },
   empty: {
     title: 'No refunds',
@@ -25,7 +25,6 @@ export const refunds: Translations['refunds'] = {
   ofSale: 'Refunds of this sale',
   picker: {
     title: 'Choose a sale',
-    search: 'Search product or order',
     remaining: '{{amount}} left',
     fullyRefunded: 'Fully refunded',
     selected: 'Selected sale',
@@ -63,13 +62,12 @@ export const refunds: Translations['refunds'] = {
     recoveredFees: 'Fee, shipping and packaging',
     recoverAll: 'All',
     recoveryLimit: 'Up to {{amount}}',
-    nothingToRecover: 'Nothing to recover on this sale.',
     negativeRecovery: 'A negative amount is an extra cost of this refund.',
     unknownCost:
       'This sale has no cost yet. Once you enter it, a refund of the whole amount counts the goods as back in stock.',
     effect: 'Effect on profit',
-    saleProfit: 'The sale’s profit goes from {{before}} to {{after}}.',
-    provisionalSaleProfit: 'The sale’s provisional profit goes from {{before}} to {{after}}.',
+    saleProfit: 'Profit left on the sale',
+    provisionalSaleProfit: 'Provisional profit left',
     errors: {
       aboveSale: 'Up to {{amount}} of this sale can be refunded.',
       beforeSale: 'The refund cannot be dated before its sale, on {{date}}.',

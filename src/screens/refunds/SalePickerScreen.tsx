@@ -54,11 +54,7 @@ export function SalePickerScreen({ route, navigation }: ScreenProps<'SalePicker'
       title={t('refunds.picker.title')}
       headerContent={
         hasSales && (
-          <SearchBox
-            label={t('refunds.picker.search')}
-            query={searchText}
-            onChange={setSearchText}
-          />
+          <SearchBox label={t('sales.search')} query={searchText} onChange={setSearchText} />
         )
       }
     >

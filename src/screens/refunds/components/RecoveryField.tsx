@@ -14,7 +14,7 @@ interface RecoveryFieldProps {
   control: FormControl<RefundFormValues>;
   name: keyof Recoveries;
   limit: Cents;
-  isLast?: boolean;
+  isLast: boolean;
 }
 
 /** A recovered amount, with a chip that fills in `limit`. */
@@ -28,15 +28,10 @@ export function RecoveryField({ control, name, limit, isLast }: RecoveryFieldPro
   });
   const label = t(`refunds.form.${name}`);
   const isAtLimit = field.value === limit;
-
-  function getHint(): string {
-    if (field.value !== null && field.value < 0) {
-      return t('refunds.form.negativeRecovery');
-    }
-    return limit > 0
-      ? t('refunds.form.recoveryLimit', limitValues)
-      : t('refunds.form.nothingToRecover');
-  }
+  const isNegative = field.value !== null && field.value < 0;
+  const hint = isNegative
+    ? t('refunds.form.negativeRecovery')
+    : t('refunds.form.recoveryLimit', limitValues);
 
   const limitChip = limit > 0 && (
     <View style={styles.accessory}>
@@ -50,9 +45,7 @@ export function RecoveryField({ control, name, limit, isLast }: RecoveryFieldPro
     </View>
   );
 
-  return (
-    <MoneyBox {...field} label={label} hint={getHint()} accessory={limitChip} isLast={isLast} />
-  );
+  return <MoneyBox {...field} label={label} hint={hint} accessory={limitChip} isLast={isLast} />;
 }
 
 const styles = StyleSheet.create({

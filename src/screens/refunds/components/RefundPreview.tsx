@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { FormControl } from '../../../components/forms/useField';
 import { SplitRow } from '../../../components/layout/SplitRow';
+import { FigureRow } from '../../../components/lists/FigureRow';
 import { Text } from '../../../components/ui/Text';
 import { computeRefundLoss, computeRemainingProfit, type LinkedSale } from '../../../domain/refund';
 import { hasMissingCost } from '../../../domain/sale';
@@ -24,16 +25,6 @@ export function RefundPreview({ control, linkedSale }: RefundPreviewProps): Reac
   const profitChange = -computeRefundLoss(amounts);
   const label = t('refunds.form.effect');
 
-  function describeSaleProfit({ sale, otherRefunds }: LinkedSale): string {
-    return t(
-      hasMissingCost(sale) ? 'refunds.form.provisionalSaleProfit' : 'refunds.form.saleProfit',
-      {
-        before: formatMoney(computeRemainingProfit(sale, otherRefunds)),
-        after: formatMoney(computeRemainingProfit(sale, [...otherRefunds, amounts])),
-      },
-    );
-  }
-
   return (
     <View style={styles.preview}>
       <View accessible role="status" aria-label={`${label}: ${formatMoney(profitChange)}`}>
@@ -47,9 +38,14 @@ export function RefundPreview({ control, linkedSale }: RefundPreviewProps): Reac
         </SplitRow>
       </View>
       {linkedSale && !hasLargeText && (
-        <Text variant="note" color="secondary">
-          {describeSaleProfit(linkedSale)}
-        </Text>
+        <FigureRow
+          label={t(
+            hasMissingCost(linkedSale.sale)
+              ? 'refunds.form.provisionalSaleProfit'
+              : 'refunds.form.saleProfit',
+          )}
+          value={formatMoney(computeRemainingProfit(linkedSale, amounts))}
+        />
       )}
     </View>
   );

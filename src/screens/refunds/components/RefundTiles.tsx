@@ -17,9 +17,9 @@ export function RefundTiles({ year }: { year: number }): ReactNode {
       <MetricTile
         icon={CATEGORY_ICONS.refunds}
         tone="red"
-        label={t('refunds.summary.refunded', { year })}
+        label={t('refunds.summary.refunded')}
         value={totals.refunds}
-        caption={t('refunds.summary.count', { count: refundCount })}
+        caption={t('refunds.summary.count', { count: refundCount, year })}
       />
       <MetricTile
         icon="package-variant-closed-check"

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { FormControl } from '../../../components/forms/useField';
 import type { Refund } from '../../../domain/records';
@@ -57,9 +57,14 @@ export function useRefundForm(
       }
     },
   });
-  const { control } = form;
+  const { control, trigger } = form;
   const { isSubmitted } = form.formState;
-  const saleId = useWatch({ control, name: 'saleId' });
+  const [saleId, date] = useWatch({ control, name: ['saleId', 'date'] });
+
+  // A failed save cannot focus the date to scroll to it, so its error shows as soon as it arises.
+  useEffect(() => {
+    trigger('date');
+  }, [saleId, date, trigger]);
 
   return {
     control,
