@@ -13,7 +13,7 @@ async function renderFormWithPdf() {
   return services;
 }
 
-function expectFormKept() {
+function expectFormUnchanged() {
   expect(screen.getByLabelText('Refund amount')).toHaveDisplayValue('R$ 50,00');
   expect(screen.getByRole('button', { name: 'Open receipt.pdf' })).toBeOnTheScreen();
 }
@@ -26,7 +26,7 @@ test('explains a refused file and keeps the form', async () => {
   await pressControl('Replace the file');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/HEIC.*save it as JPEG/);
-  expectFormKept();
+  expectFormUnchanged();
 });
 
 test('keeps the form without a message after a cancelled pick', async () => {
@@ -37,7 +37,7 @@ test('keeps the form without a message after a cancelled pick', async () => {
   await screen.findByRole('button', { name: 'Replace the file', busy: false });
 
   expect(screen.queryByRole('alert')).toBeNull();
-  expectFormKept();
+  expectFormUnchanged();
 });
 
 test('keeps the form when the file cannot be stored', async () => {
@@ -48,7 +48,7 @@ test('keeps the form when the file cannot be stored', async () => {
   await pressControl('Save refund');
 
   expect(await screen.findByText('The receipt could not be stored')).toBeOnTheScreen();
-  expectFormKept();
+  expectFormUnchanged();
 });
 
 test('disables saving while a file is being picked', async () => {

@@ -11,7 +11,7 @@ export const FILE_EXTENSIONS: Record<AttachmentMime, string> = {
   'image/png': 'png',
 };
 
-export interface AttachmentMetadata {
+interface AttachmentMetadata {
   name: string;
   mimeType: AttachmentMime;
 }

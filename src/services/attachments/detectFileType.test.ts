@@ -51,6 +51,7 @@ test.each([
   ['SVG', `${DECLARATION}<svg xmlns="http://www.w3.org/2000/svg"></svg>`],
   ['a declaration without a document', DECLARATION],
   ['text that starts with a bracket', '<ME> Conceição & Filhos'],
+  ['an unterminated document type', '<!DOCTYPE nota'.padEnd(8_000)],
   ['plain text', 'Comprovante'],
   ['a ZIP archive that holds a PDF', 'PK\x03\x04nota.pdf%PDF-1.4'],
   ['WebP', 'RIFF\x10\x00\x00\x00WEBPVP8 '],

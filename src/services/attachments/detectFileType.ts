@@ -11,8 +11,8 @@ const HEIC_PATTERN = /^ftyp(hei[cxms]|hev[cxms]|m[is]f1)$/;
 const PDF_PATTERN = /^\s*%PDF-/;
 
 const XML_DECLARATION_PATTERN = /^\s*<\?xml\s/;
-/** Matches processing instructions, comments and a document type with its internal subset. */
-const XML_NON_ELEMENT_PATTERN = /<\?.*?\?>|<!--.*?-->|<!DOCTYPE[^[>]*(\[.*?\])?\s*>/gis;
+/** Matches the leading processing instructions, comments and document type. The sticky flag keeps it linear. */
+const XML_PROLOG_PATTERN = /\s*(<\?.*?\?>|<!--.*?-->|<!DOCTYPE[^[>]*(\[.*?\]\s*)?>)/gisy;
 const XML_ROOT_PATTERN = /^\s*<([a-z_][\w.:-]*)[\s/>]/i;
 /** Documents that a viewer runs as a page, even under an XML declaration. */
 const WEB_DOCUMENT_ROOT_PATTERN = /^(\w+:)?(html|svg)$/i;
@@ -30,7 +30,7 @@ function extractAscii(bytes: Uint8Array): string {
 }
 
 function isXmlDocument(head: string, tail: string): boolean {
-  const rootName = XML_ROOT_PATTERN.exec(head.replace(XML_NON_ELEMENT_PATTERN, ''))?.[1];
+  const rootName = XML_ROOT_PATTERN.exec(head.replace(XML_PROLOG_PATTERN, ''))?.[1];
   if (!rootName || WEB_DOCUMENT_ROOT_PATTERN.test(rootName) || HTML_DOCTYPE_PATTERN.test(head)) {
     return false;
   }

@@ -27,7 +27,7 @@ export function useAttachmentViewer(attachment: Attachment): [() => Promise<void
     return () => copyPaths.splice(0).forEach(path => removeCacheCopy(fileSystem, path));
   }, [attachment, fileSystem]);
 
-  async function offerSharing(file: OutgoingFile): Promise<void> {
+  async function confirmAndShareFile(file: OutgoingFile): Promise<void> {
     const isAccepted = await confirmAction({
       icon: 'file-question-outline',
       title: t('refunds.problems.noViewer.title'),
@@ -48,7 +48,7 @@ export function useAttachmentViewer(attachment: Attachment): [() => Promise<void
     }
     copyPathsRef.current.push(file.path);
     if ((await documents.viewFile(file)) === 'noViewer') {
-      await offerSharing(file);
+      await confirmAndShareFile(file);
     }
   }
 
