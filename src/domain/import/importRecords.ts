@@ -32,17 +32,18 @@ interface ImportRecords {
   undoLog: Pick<LastImport, 'addedSaleIds' | 'addedRefundIds' | 'changedSales'>;
 }
 
-/** A marketplace sells goods, whatever else the business does. */
+/** Prefers goods, because a service is saved without a cost. A marketplace sells only goods. */
 export function getDefaultActivity(
   source: ImportSource,
   activities: readonly Activity[],
 ): Activity {
   const isMarketplace = source === 'mercadoLivre' || source === 'shopee';
-  return activities.find(activity => !isMarketplace || activity !== 'service') ?? 'resale';
+  const goodsActivity = activities.find(activity => activity !== 'service');
+  return goodsActivity ?? (isMarketplace ? 'resale' : 'service');
 }
 
 /** A service has no purchase cost to ask for. */
-export function needsCost({ order, values }: OrderLine, defaultActivity: Activity): boolean {
+export function isCostRequired({ order, values }: OrderLine, defaultActivity: Activity): boolean {
   return values.unitCost === null && (order.activity ?? defaultActivity) !== 'service';
 }
 
@@ -81,7 +82,9 @@ function createSaleBuilder(
     const { order, values } = line;
     const input: SaleInput = {
       ...values,
-      unitCost: needsCost(line, defaults.activity) ? resolveCost(values) : (values.unitCost ?? 0),
+      unitCost: isCostRequired(line, defaults.activity)
+        ? resolveCost(values)
+        : (values.unitCost ?? 0),
       feeType: 'amount',
       packaging: order.packagingCents ?? 0,
       activity: order.activity ?? defaults.activity,

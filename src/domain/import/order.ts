@@ -12,7 +12,7 @@ export const SOURCE_CHANNEL_IDS: Partial<Record<ImportSource, string>> = {
 };
 
 /** Only `sale` is revenue. */
-export type OrderOutcome = 'sale' | 'cancelled' | 'returned' | 'skipped' | 'needsReview';
+type OrderOutcome = 'sale' | 'cancelled' | 'returned' | 'skipped' | 'needsReview';
 
 /** Why an order is `skipped` or `needsReview`. */
 type OutcomeReason =

@@ -56,7 +56,7 @@ export interface ImportPlan {
   problems: RowProblem[];
 }
 
-function planChange({ line, sale, refunds }: StoredMatch, canUpdate: boolean): SaleChange {
+function buildSaleChange({ line, sale, refunds }: StoredMatch, canUpdate: boolean): SaleChange {
   const { order, values } = line;
   const wasRefunded = sale.imported?.isRefunded ?? false;
   // The amounts of a refunded order are final: a file that still shows it as a sale is older.
@@ -81,7 +81,7 @@ function isValidLine({ order, values }: OrderLine): boolean {
   return (order.packagingCents ?? 0) >= 0 && importedValuesSchema.safeParse(values).success;
 }
 
-function planOrder(
+function buildPlannedOrder(
   order: Order,
   lines: readonly OrderLine[],
   matches: readonly StoredMatch[],
@@ -117,7 +117,7 @@ function planOrder(
   // Some exports show a cancelled order with a gross of zero, which must not reach its sale.
   const canUpdate = isWholeOrderStored && order.grossCents > 0;
   const changes = matches
-    .map(match => planChange(match, canUpdate))
+    .map(match => buildSaleChange(match, canUpdate))
     .filter(({ updates, addsRefund }) => addsRefund || Object.keys(updates).length > 0);
   // Once an order is stored under its id, a missing item is one that the owner deleted or merged.
   const isPartlyTyped =
@@ -153,7 +153,7 @@ export function planImport(
       const sale = salesByLine.get(line);
       return sale ? { line, sale, refunds: refundsBySaleId.get(sale.id) ?? [] } : [];
     });
-    const plannedOrder = planOrder(order, lines, matches);
+    const plannedOrder = buildPlannedOrder(order, lines, matches);
     const storesValues =
       plannedOrder.addedLines.length > 0 ||
       plannedOrder.changes.some(({ updates }) => Object.keys(updates).length > 0);

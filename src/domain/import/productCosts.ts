@@ -11,7 +11,7 @@ export interface Product {
   key: string;
   description: string;
   saleCount: number;
-  rememberedCost: Cents | null;
+  lastUnitCost: Cents | null;
 }
 
 export interface CostAnswers {
@@ -35,16 +35,16 @@ export function listProducts(
 ): Product[] {
   const getProductKey = createCachedNormalizer();
   const newestSales = new Map<string, Sale>();
-  function rememberSale(sale: Sale, description: string): void {
+  function indexSale(sale: Sale, description: string): void {
     const key = getProductKey(description);
     if (key !== '' && sale.date >= (newestSales.get(key)?.date ?? '')) {
       newestSales.set(key, sale);
     }
   }
   for (const sale of storedSales.filter(hasStatedCost)) {
-    rememberSale(sale, sale.description);
+    indexSale(sale, sale.description);
     if (sale.imported) {
-      rememberSale(sale, sale.imported.description);
+      indexSale(sale, sale.imported.description);
     }
   }
 
@@ -53,10 +53,10 @@ export function listProducts(
       key,
       description: sales[0]?.description ?? '',
       saleCount: sales.length,
-      rememberedCost: newestSales.get(key)?.unitCost ?? null,
+      lastUnitCost: newestSales.get(key)?.unitCost ?? null,
     }),
   );
-  const getRank = (product: Product): number => (product.rememberedCost === null ? 0 : 1);
+  const getRank = (product: Product): number => (product.lastUnitCost === null ? 0 : 1);
   return products.sort(
     (first, second) => getRank(first) - getRank(second) || second.saleCount - first.saleCount,
   );
@@ -64,7 +64,7 @@ export function listProducts(
 
 export function getProductCost(product: Product, { unitCosts }: CostAnswers): Cents | null {
   const answer = unitCosts.get(product.key);
-  return answer === undefined ? product.rememberedCost : answer;
+  return answer === undefined ? product.lastUnitCost : answer;
 }
 
 /** Returns a sale's unit cost, or null while it is unknown. */

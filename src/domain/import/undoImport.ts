@@ -21,7 +21,7 @@ export function buildUndoChanges(
 
   const sales = listRecords(ledger.sales);
   const allRefunds = listRecords(ledger.refunds);
-  const keptRefundsBySaleId = groupBy(
+  const remainingRefundsBySaleId = groupBy(
     allRefunds.filter(refund => !isRemoved(refund)),
     refund => refund.saleId,
   );
@@ -31,7 +31,7 @@ export function buildUndoChanges(
     if (!imported) {
       return [];
     }
-    const refunds = keptRefundsBySaleId.get(sale.id) ?? [];
+    const refunds = remainingRefundsBySaleId.get(sale.id) ?? [];
     const updates = findFieldUpdates(sale, refunds, imported);
     return [
       { previousSale: sale, sale: updateSale(sale, { ...updates, imported }, timestamp), refunds },

@@ -17,7 +17,7 @@ export const salesImport: Translations['salesImport'] = {
     sources: 'Where to get the file',
     lastImport: 'Last import',
     privacy:
-      "The file is read only on this phone. Buyers' names, documents and addresses are not kept.",
+      "The file never leaves this phone. Buyers' names, documents and addresses are not kept.",
   },
   guides: {
     mercadoLivre: {
@@ -194,7 +194,7 @@ export const salesImport: Translations['salesImport'] = {
     title: 'Review import',
     period: '{{first}} to {{last}}',
     newRevenue: 'New sales',
-    newCharges: 'Fees and shipping',
+    newCharges: 'Fees, shipping',
     nothingNew: 'This file has nothing new to import.',
     defaults: 'What kind of sales are these?',
     import_one: 'Import {{count}} sale',
@@ -304,7 +304,7 @@ export const salesImport: Translations['salesImport'] = {
     enter: 'Enter',
     saleCount_one: '{{count}} sale',
     saleCount_other: '{{count, integer}} sales',
-    remembered: 'last cost',
+    lastCost: 'last cost',
     unnamed_one: '{{count}} sale with no product',
     unnamed_other: '{{count, integer}} sales with no product',
     unnamedHint: 'How much of the price is usually cost? If none, use 0.',

@@ -15,7 +15,7 @@ export const salesImport = {
     sources: 'Onde baixar o arquivo',
     lastImport: 'Última importação',
     privacy:
-      'O arquivo é lido só neste celular. Nome, documento e endereço dos compradores não são guardados.',
+      'O arquivo não sai deste celular. Nome, documento e endereço dos compradores não são guardados.',
   },
   guides: {
     mercadoLivre: {
@@ -303,7 +303,7 @@ export const salesImport = {
     enter: 'Informar',
     saleCount_one: '{{count}} venda',
     saleCount_other: '{{count, integer}} vendas',
-    remembered: 'último custo',
+    lastCost: 'último custo',
     unnamed_one: '{{count}} venda sem produto',
     unnamed_other: '{{count, integer}} vendas sem produto',
     unnamedHint: 'Quanto do preço costuma ser custo? Se nada, use 0.',

@@ -18,7 +18,7 @@ const SMALL_WORKBOOK = buildWorkbook({
 const COMPOUND_FILE_HEADER = Buffer.from('d0cf11e0a1b11ae1', 'hex');
 
 /** Overwrites the inflated size that the central directory declares for the last entry. */
-function declareLastEntrySize(archive: Uint8Array, byteCount: number) {
+function setLastEntrySize(archive: Uint8Array, byteCount: number) {
   const buffer = Buffer.from(archive);
   buffer.writeUInt32LE(byteCount, buffer.lastIndexOf('PK\x01\x02') + 24);
   return buffer;
@@ -161,7 +161,7 @@ describe('refusals', () => {
     });
 
     test('is refused while inflating when it declares a false size', async () => {
-      await expect(parseSalesFile(declareLastEntrySize(archive, 100))).rejects.toMatchObject({
+      await expect(parseSalesFile(setLastEntrySize(archive, 100))).rejects.toMatchObject({
         code: 'contentTooLarge',
       });
     });

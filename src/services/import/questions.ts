@@ -7,7 +7,7 @@ export interface QuestionLog extends Pick<ReadingChoices, 'answers'> {
 }
 
 /** Returns the owner's answer. Without one, it logs `question` and returns its first choice. */
-export function askQuestion<Kind extends QuestionKind>(
+export function resolveQuestion<Kind extends QuestionKind>(
   log: QuestionLog,
   question: QuestionOfKind<Kind>,
 ): Choice<Kind> {
@@ -19,14 +19,14 @@ export function askQuestion<Kind extends QuestionKind>(
 }
 
 /** Asks how to read a column, with the cell of `row` as the example. */
-export function askAboutCell<Kind extends QuestionKind>(
+export function resolveColumnQuestion<Kind extends QuestionKind>(
   table: Table,
   row: Row,
   columnIndex: number | undefined,
   kind: Kind,
   choices: QuestionOfKind<Kind>['choices'],
 ): Choice<Kind> {
-  return askQuestion(table.questionLog, {
+  return resolveQuestion(table.questionLog, {
     id: `${kind}-${columnIndex}`,
     kind,
     choices,

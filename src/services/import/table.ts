@@ -5,7 +5,7 @@ import { isDateText } from './cells/dateText';
 import { countKnownHeaders, detectSource, mapTableColumns } from './formats/tableHeaders';
 import { ImportError } from './importError';
 import { HEADER_SEARCH_ROW_COUNT, MAX_DATA_ROW_COUNT } from './limits';
-import { askQuestion, type QuestionLog } from './questions';
+import { resolveQuestion, type QuestionLog } from './questions';
 import { getColumnLetters } from './readers/worksheet';
 import type { Row, Sheet, TableLayout } from './types';
 
@@ -100,7 +100,7 @@ export function chooseTable(sheets: readonly Sheet[], questionLog: QuestionLog):
   let table = firstTable;
   if (otherTables.length > 0) {
     const getName = ({ sheetName }: Table): string => sheetName ?? '';
-    const chosenName = askQuestion(questionLog, {
+    const chosenName = resolveQuestion(questionLog, {
       id: 'sheet',
       kind: 'sheet',
       choices: [getName(firstTable), ...otherTables.map(getName)],

@@ -61,7 +61,6 @@ export function CategoryList({
       canOpen && order.externalId && t('salesImport.order', { id: order.externalId });
     return (
       <ListRow
-        {...REVIEW_CATEGORY_ICONS[category]}
         title={description || t('salesImport.unnamedSale')}
         subtitle={[location, orderNumber, describeOrder(plannedOrder, t)]
           .filter(Boolean)

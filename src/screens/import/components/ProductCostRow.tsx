@@ -46,11 +46,11 @@ export const ProductCostRow = memo(function ProductCostRow({
 }: ProductCostRowProps): ReactNode {
   const { t } = useTranslation();
   const saleCount = t('salesImport.costs.saleCount', { count: product.saleCount });
-  const isRemembered = unitCost !== null && unitCost === product.rememberedCost;
+  const isLastUnitCost = unitCost !== null && unitCost === product.lastUnitCost;
   return (
     <CostRowLayout
       title={product.description}
-      caption={isRemembered ? `${saleCount} · ${t('salesImport.costs.remembered')}` : saleCount}
+      caption={isLastUnitCost ? `${saleCount} · ${t('salesImport.costs.lastCost')}` : saleCount}
     >
       <MoneyBox
         label={t('common.unitCost')}
@@ -109,7 +109,7 @@ const useStyles = createStyles(({ hasLargeText }) => ({
     alignItems: hasLargeText ? 'stretch' : 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
+    paddingVertical: SPACING.md,
   },
   text: { flex: hasLargeText ? undefined : 1, gap: 2 },
   field: { width: hasLargeText ? undefined : 136 },

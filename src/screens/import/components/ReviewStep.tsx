@@ -46,10 +46,10 @@ export function ReviewStep({
   });
   const [openCategory, setOpenCategory] = useState<ReviewCategory>();
   const { plan, summary, products } = useImportPlan(file, defaults.activity);
-  const askReplacedMonths = usePriorRevenueReplacement();
+  const requestReplacedMonths = usePriorRevenueReplacement();
 
   const [importSales] = useAsyncAction(async () => {
-    const replacedMonths = await askReplacedMonths(plan);
+    const replacedMonths = await requestReplacedMonths(plan);
     if (replacedMonths) {
       await onImport(
         { plan, defaults, replacedMonths, resolveCost: createCostResolver(products, costAnswers) },

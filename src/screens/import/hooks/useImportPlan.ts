@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { listRecords } from '../../../domain/collection';
-import { needsCost } from '../../../domain/import/importRecords';
+import { isCostRequired } from '../../../domain/import/importRecords';
 import type { SalesFile } from '../../../domain/import/order';
 import { listAddedLines, planImport, type ImportPlan } from '../../../domain/import/planImport';
 import { summarizePlan, type PlanSummary } from '../../../domain/import/planSummary';
@@ -29,7 +29,9 @@ export function useImportPlan(file: SalesFile, defaultActivity: Activity): Impor
   );
   const summary = useMemo(() => summarizePlan(plan), [plan]);
   const products = useMemo(() => {
-    const costlessLines = listAddedLines(plan).filter(line => needsCost(line, defaultActivity));
+    const costlessLines = listAddedLines(plan).filter(line =>
+      isCostRequired(line, defaultActivity),
+    );
     return listProducts(
       costlessLines.map(line => line.values),
       listRecords(sales),

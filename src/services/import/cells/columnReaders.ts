@@ -4,7 +4,7 @@ import { memoizeByText } from '../../../domain/import/memoizeByText';
 import { MAX_CENTS, type Cents } from '../../../domain/money';
 import { MAX_QUANTITY } from '../../../domain/records';
 import { RowError } from '../importError';
-import { askAboutCell } from '../questions';
+import { resolveColumnQuestion } from '../questions';
 import type { Table } from '../table';
 import type { Choice, Row } from '../types';
 import { parseAmountText, type AmountReadings } from './amountText';
@@ -38,7 +38,7 @@ function chooseDateOrder(
     return dayFirst && monthFirst && dayFirst !== monthFirst;
   });
   return ambiguousRow
-    ? askAboutCell(table, ambiguousRow, columnIndex, 'dateOrder', choices)
+    ? resolveColumnQuestion(table, ambiguousRow, columnIndex, 'dateOrder', choices)
     : choices[0];
 }
 
@@ -80,7 +80,7 @@ function chooseSeparatorRole(
   if (decimalSeparators.size > 0 && [...decimalSeparators].every(other => other !== separator)) {
     return 'thousands';
   }
-  return askAboutCell(
+  return resolveColumnQuestion(
     table,
     row,
     columnIndex,

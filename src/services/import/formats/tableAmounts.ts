@@ -7,7 +7,7 @@ import {
 import { readText } from '../cells/cellText';
 import { createAmountReader } from '../cells/columnReaders';
 import { RowError } from '../importError';
-import { askAboutCell } from '../questions';
+import { resolveColumnQuestion } from '../questions';
 import type { Table } from '../table';
 import type { Choice, ColumnMapping, Row } from '../types';
 
@@ -69,7 +69,7 @@ function createPerUnitPredicate(
   }
   let basis: Choice<'amountBasis'> | undefined = totalHeader.test(header) ? 'total' : undefined;
   return row => {
-    basis ??= askAboutCell(table, row, columnIndex, 'amountBasis', ['total', 'unit']);
+    basis ??= resolveColumnQuestion(table, row, columnIndex, 'amountBasis', ['total', 'unit']);
     return basis === 'unit';
   };
 }

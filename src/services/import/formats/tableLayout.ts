@@ -3,7 +3,7 @@ import { readText } from '../cells/cellText';
 import { isDateText } from '../cells/dateText';
 import { ImportError } from '../importError';
 import { HEADER_SEARCH_ROW_COUNT } from '../limits';
-import { askQuestion } from '../questions';
+import { resolveQuestion } from '../questions';
 import type { Table } from '../table';
 import type { ColumnMapping, Row, TableLayout } from '../types';
 import { mapTableColumns, VAGUE_GROSS_HEADERS } from './tableHeaders';
@@ -31,7 +31,7 @@ function inferMapping({ headers, columnNames, questionLog }: Table): ColumnMappi
   ) {
     return mapping;
   }
-  const grossName = askQuestion(questionLog, {
+  const grossName = resolveQuestion(questionLog, {
     id: 'grossColumn',
     kind: 'grossColumn',
     choices: [firstName, ...otherNames],

@@ -1,7 +1,7 @@
 // Parsers for the parts of a workbook that its sheets depend on. Each one fills `Workbook` as it reads.
 import { decode, Parser } from 'saxen';
 
-export type NumberFormat = 'date' | 'percent' | 'plain';
+type NumberFormat = 'date' | 'percent' | 'plain';
 
 export interface Workbook {
   visibleSheets: { name: string; relationshipId: string }[];
