@@ -1,7 +1,9 @@
 import { groupBy } from '../collection';
 import { getMonth, type IsoDate, type Month } from '../dates';
 import { sumBy, type Cents } from '../money';
+import type { PriorRevenue } from '../records';
 import type { StoredData } from '../storedData';
+import { subtractFromPriorRevenue } from '../tax/priorRevenue';
 import { sumBreakdown } from '../tax/revenue';
 import type { SaleDefaults } from './importRecords';
 import { getOrderDescription, isRefunded, type OrderLine } from './order';
@@ -42,6 +44,8 @@ export interface PriorRevenueOverlap {
   month: Month;
   priorTotal: Cents;
   importedTotal: Cents;
+  /** The prior revenue less `importedTotal`, stopping at zero. */
+  remainder: PriorRevenue;
 }
 
 function listRevenueLines(plan: ImportPlan): OrderLine[] {
@@ -98,13 +102,17 @@ export function summarizePlan(plan: ImportPlan): PlanSummary {
 export function listPriorRevenueOverlaps(
   plan: ImportPlan,
   priorRevenue: StoredData['priorRevenue'],
+  defaults: SaleDefaults,
 ): PriorRevenueOverlap[] {
   const linesByMonth = groupBy(listRevenueLines(plan), ({ values }) => getMonth(values.date));
   return [...linesByMonth.keys()].sort().flatMap(month => {
     const entry = priorRevenue[month];
     const priorTotal = entry ? sumBreakdown(entry.revenue) : 0;
-    return priorTotal > 0
-      ? { month, priorTotal, importedTotal: sumGrossValues(linesByMonth.get(month) ?? []) }
-      : [];
+    if (!entry || priorTotal === 0) {
+      return [];
+    }
+    const importedTotal = sumGrossValues(linesByMonth.get(month) ?? []);
+    const remainder = subtractFromPriorRevenue(entry, importedTotal, defaults);
+    return { month, priorTotal, importedTotal, remainder };
   });
 }

@@ -252,7 +252,8 @@ export const salesImport: Translations['salesImport'] = {
   notes: {
     cancelled: 'Cancelled',
     returned: 'Returned',
-    withBalance: '{{label}}, with a balance of {{balance}}',
+    withLoss: '{{label}}, at a loss of {{amount}}',
+    withPayout: '{{label}}, and you kept {{amount}}',
     addsCancellation: 'Adds the cancellation',
     addsReturn: 'Adds the return',
     addsItems: 'Adds the missing items',
@@ -289,11 +290,20 @@ export const salesImport: Translations['salesImport'] = {
     extraCells: 'It has more columns than the header',
   },
   priorRevenue: {
-    title: 'Replace the total of {{month}}?',
-    message:
-      'You had entered {{priorTotal}} of revenue for that month, and the file brings {{importedTotal}}. If these are the same sales, replace it so that they are not counted twice.',
-    replace: 'Replace with the sales',
-    keep: 'Count both',
+    total: {
+      title: 'Replace the total of {{month}}?',
+      message:
+        'You had entered {{priorTotal}} of revenue for that month, and the file brings {{importedTotal}}. If that total already included these sales, replace it so that they are not counted twice.',
+      yes: 'Replace with the sales',
+      no: 'Count both',
+    },
+    remainder: {
+      title: 'Keep the difference of {{remainder}}?',
+      message:
+        'The file brings less than you entered for {{month}}. If the rest came from other sales, it must still count toward your ceiling.',
+      yes: 'Keep the difference',
+      no: 'Use only the file',
+    },
   },
   costs: {
     title: 'Product costs',

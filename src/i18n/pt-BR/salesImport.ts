@@ -251,7 +251,8 @@ export const salesImport = {
   notes: {
     cancelled: 'Cancelada',
     returned: 'Devolvida',
-    withBalance: '{{label}}, com saldo de {{balance}}',
+    withLoss: '{{label}}, com prejuízo de {{amount}}',
+    withPayout: '{{label}}, e você ficou com {{amount}}',
     addsCancellation: 'Entra o cancelamento',
     addsReturn: 'Entra a devolução',
     addsItems: 'Entram os itens que faltavam',
@@ -288,11 +289,20 @@ export const salesImport = {
     extraCells: 'Tem mais colunas que o cabeçalho',
   },
   priorRevenue: {
-    title: 'Substituir o total de {{month}}?',
-    message:
-      'Você tinha informado {{priorTotal}} de faturamento nesse mês, e o arquivo traz {{importedTotal}}. Se forem as mesmas vendas, substitua para não contar duas vezes.',
-    replace: 'Substituir pelas vendas',
-    keep: 'Somar os dois',
+    total: {
+      title: 'Substituir o total de {{month}}?',
+      message:
+        'Você tinha informado {{priorTotal}} de faturamento nesse mês, e o arquivo traz {{importedTotal}}. Se o total já incluía essas vendas, substitua para não contar duas vezes.',
+      yes: 'Substituir pelas vendas',
+      no: 'Somar os dois',
+    },
+    remainder: {
+      title: 'Manter a diferença de {{remainder}}?',
+      message:
+        'O arquivo traz menos do que você informou para {{month}}. Se o resto veio de outras vendas, ele precisa continuar contando no seu limite.',
+      yes: 'Manter a diferença',
+      no: 'Usar só o arquivo',
+    },
   },
   costs: {
     title: 'Custo dos produtos',

@@ -144,6 +144,21 @@ test('replaces prior revenue only in the months that the owner chooses', async (
   expect(Object.keys((await readStoredData(services)).priorRevenue)).toEqual(['2026-06']);
 });
 
+test('keeps the part of a replaced total that the file does not cover', async () => {
+  const revenue = { ...createEmptyBreakdown(), resale: { withInvoice: 0, withoutInvoice: 500_00 } };
+  const services = await openFile(ONE_SALE, {
+    priorRevenue: { '2026-10': { id: '2026-10', revenue } },
+  });
+
+  await pressControl('Import 1 sale');
+  await pressInSheet(/^Replace the total/, 'Replace with the sales');
+  await pressInSheet(/^Keep the difference of/, 'Keep the difference');
+  await screen.findByText('1 sale imported');
+
+  const { priorRevenue } = await readStoredData(services);
+  expect(priorRevenue['2026-10'].revenue.resale.withoutInvoice).toBe(400_00);
+});
+
 test('fills in the missing cost of every sale of a product at once', async () => {
   const services = await renderApp({
     sales: [

@@ -33,9 +33,9 @@ export function describeOrder(plannedOrder: PlannedOrder, t: TFunction): string 
   }
   if (outcome === 'cancelled' || outcome === 'returned') {
     const label = t(`salesImport.notes.${outcome}`);
-    return payoutCents === 0
-      ? label
-      : t('salesImport.notes.withBalance', { label, balance: formatMoney(payoutCents) });
+    const key = payoutCents < 0 ? 'salesImport.notes.withLoss' : 'salesImport.notes.withPayout';
+    const amount = formatMoney(Math.abs(payoutCents));
+    return payoutCents === 0 ? label : t(key, { label, amount });
   }
   return reason && plannedOrder.category !== 'present'
     ? t(`salesImport.reasons.${reason}`, { status })

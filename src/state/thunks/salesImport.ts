@@ -5,6 +5,7 @@ import type { ImportPlan } from '../../domain/import/planImport';
 import type { CostResolver } from '../../domain/import/productCosts';
 import { buildEditChanges } from '../../domain/import/saleEdits';
 import { buildUndoChanges } from '../../domain/import/undoImport';
+import type { PriorRevenue } from '../../domain/records';
 import { hasMissingCost, updateSale } from '../../domain/sale';
 import { generateId } from '../../services/ids';
 import { selectSaleRefunds } from '../selectors/records';
@@ -22,6 +23,8 @@ export interface ImportRequest {
   resolveCost: CostResolver;
   /** The months whose prior revenue the imported sales replace. */
   replacedMonths: readonly Month[];
+  /** What stays of a replaced total that the file covers only in part. */
+  priorRevenueRemainders?: readonly PriorRevenue[];
 }
 
 /** Stores the whole import, and what undoing it needs, in one commit. */
@@ -31,6 +34,7 @@ export function commitImport({
   defaults,
   resolveCost,
   replacedMonths,
+  priorRevenueRemainders = [],
 }: ImportRequest): AppThunk<Promise<boolean>> {
   return (dispatch, getState, { services }) => {
     const state = getState();
@@ -46,6 +50,7 @@ export function commitImport({
       commitLedgerChanges(
         changes,
         priorRevenueRemoved(replacedMonths),
+        priorRevenueSaved(priorRevenueRemainders),
         importCommitted({ ...undoLog, date: selectToday(state), fileName, replacedPriorRevenue }),
       ),
     );
@@ -55,18 +60,14 @@ export function commitImport({
 export function undoLastImport(): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { services }) => {
     const state = getState();
-    const { lastImport, priorRevenue } = state;
+    const { lastImport } = state;
     if (!lastImport) {
       return true;
     }
-    // A total that the owner has entered since is newer than the replaced one.
-    const restoredPriorRevenue = lastImport.replacedPriorRevenue.filter(
-      ({ id }) => !priorRevenue[id],
-    );
     return dispatch(
       commitLedgerChanges(
         buildUndoChanges(lastImport, state, services.clock.getNow().toISOString()),
-        priorRevenueSaved(restoredPriorRevenue),
+        priorRevenueSaved(lastImport.replacedPriorRevenue),
         importUndone(),
       ),
     );

@@ -46,13 +46,13 @@ export function ReviewStep({
   });
   const [openCategory, setOpenCategory] = useState<ReviewCategory>();
   const { plan, summary, products } = useImportPlan(file, defaults.activity);
-  const requestReplacedMonths = usePriorRevenueReplacement();
+  const requestReplacement = usePriorRevenueReplacement();
 
   const [importSales] = useAsyncAction(async () => {
-    const replacedMonths = await requestReplacedMonths(plan);
-    if (replacedMonths) {
+    const replacement = await requestReplacement(plan, defaults);
+    if (replacement) {
       await onImport(
-        { plan, defaults, replacedMonths, resolveCost: createCostResolver(products, costAnswers) },
+        { plan, defaults, ...replacement, resolveCost: createCostResolver(products, costAnswers) },
         summary,
       );
     }
