@@ -179,6 +179,12 @@ export default [
             "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now']",
           message: 'Read the time from the injected clock.',
         },
+        {
+          selector:
+            "ObjectExpression:has(> Property[key.name='flexGrow'][value.value>0]) > Property[key.name='flexShrink'][value.value>0]",
+          message:
+            "With both flexGrow and flexShrink, Yoga ignores flexBasis and the row never wraps; use maxWidth: '100%' or flex: 1.",
+        },
       ],
     },
   },

@@ -82,6 +82,6 @@ const useStyles = createStyles(({ colors, fontScale }) => ({
   },
   focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
   invalid: { borderColor: colors.red, boxShadow: `0 0 0 1px ${colors.red}` },
-  body: { flexGrow: 1, flexShrink: 1, flexBasis: 78 * fontScale, gap: 2 },
+  body: { flexGrow: 1, maxWidth: '100%', flexBasis: 78 * fontScale, gap: 2 },
   outlinedBody: { paddingLeft: SPACING.md, paddingVertical: SPACING.sm },
 }));

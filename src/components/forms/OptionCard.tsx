@@ -65,6 +65,6 @@ const useStyles = createStyles(({ colors, fontScale }) => ({
     boxShadow: SHADOWS.card,
   },
   selected: { borderColor: colors.primary },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 140 * fontScale, gap: SPACING.xs },
+  text: { flexGrow: 1, maxWidth: '100%', flexBasis: 140 * fontScale, gap: SPACING.xs },
   indicator: { position: 'absolute', top: SPACING.lg, right: SPACING.md },
 }));

@@ -27,5 +27,5 @@ export function Columns({ children, minColumnWidth = 120 }: ColumnsProps): React
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  column: { flexGrow: 1, flexShrink: 1 },
+  column: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -39,5 +39,5 @@ const useStyles = createStyles(({ fontScale }) => ({
     justifyContent: 'flex-end',
     columnGap: SPACING.md,
   },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: 110 * fontScale },
+  label: { flexGrow: 1, maxWidth: '100%', flexBasis: 110 * fontScale },
 }));

@@ -109,6 +109,6 @@ const useStyles = createStyles(({ fontScale }) => ({
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 88 * fontScale, gap: 1 },
+  text: { flexGrow: 1, maxWidth: '100%', flexBasis: 88 * fontScale, gap: 1 },
   value: { maxWidth: '100%', alignItems: 'flex-end', gap: 1 },
 }));

@@ -51,5 +51,5 @@ export function FileActions({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   save: { flexGrow: 1 },
-  share: { flexGrow: 3, flexShrink: 1 },
+  share: { flexGrow: 3, maxWidth: '100%' },
 });

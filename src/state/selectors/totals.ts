@@ -17,7 +17,7 @@ const combinePartitions = weakMapMemoize(
 );
 
 /** Returns the records of `month`. The reference is stable until one of them changes. */
-export function selectMonthRecords(ledger: Ledger, month: Month): RecordLists {
+function selectMonthRecords(ledger: Ledger, month: Month): RecordLists {
   return combinePartitions(
     getMonthRecords(ledger.sales, month),
     getMonthRecords(ledger.expenses, month),

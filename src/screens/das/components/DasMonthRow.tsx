@@ -68,7 +68,7 @@ export function DasMonthRow({ row, onPress }: { row: DasRow; onPress(): void }):
 const useStyles = createStyles(({ fontScale }) => ({
   row: { paddingHorizontal: SPACING.lg, paddingVertical: 10 },
   columns: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
-  monthAndAmount: { flexGrow: 1, flexShrink: 1, flexBasis: 140 * fontScale },
+  monthAndAmount: { flexGrow: 1, maxWidth: '100%', flexBasis: 140 * fontScale },
   // The width of the longest status, so that the amounts line up.
   status: { minWidth: 100 * fontScale, alignItems: 'flex-end', marginLeft: 'auto' },
 }));

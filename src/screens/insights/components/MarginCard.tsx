@@ -78,5 +78,5 @@ const useStyles = createStyles(({ fontScale }) => ({
     rowGap: SPACING.md,
     paddingVertical: SPACING.xs,
   },
-  legend: { flexGrow: 1, flexShrink: 1, flexBasis: 104 * fontScale },
+  legend: { flexGrow: 1, maxWidth: '100%', flexBasis: 104 * fontScale },
 }));

@@ -106,7 +106,7 @@ const useStyles = createStyles(({ colors, fontScale }) => ({
     flexWrap: 'wrap',
     columnGap: SPACING.sm,
   },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 104 * fontScale },
+  title: { flexGrow: 1, maxWidth: '100%', flexBasis: 104 * fontScale },
   track: { marginTop: 6, borderRadius: RADII.pill, backgroundColor: colors.surfaceVariant },
   bar: {
     minWidth: BAR_HEIGHT,

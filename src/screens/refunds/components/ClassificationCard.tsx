@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ActivityField } from '../../../components/forms/ActivityField';
 import { CheckboxField } from '../../../components/forms/CheckboxField';
 import type { FormControl } from '../../../components/forms/useField';
-import { ChipRow } from '../../../components/ui/ChipRow';
 import { useAppSelector } from '../../../state/hooks';
 import { selectMode } from '../../../state/selectors/profile';
 import type { RefundFormValues } from '../refundForm';
@@ -22,13 +21,12 @@ export function ClassificationCard({
       title={t('refunds.form.classification')}
       description={t('refunds.form.classificationHint')}
     >
-      <ActivityField control={control} name="activity" />
-      <ChipRow variant="wrap">
+      <ActivityField control={control} name="activity">
         <CheckboxField control={control} name="hasInvoice" label={t('common.withInvoice')} />
         {mode === 'CPF' && (
           <CheckboxField control={control} name="isFromCompany" label={t('common.fromCompany')} />
         )}
-      </ChipRow>
+      </ActivityField>
     </FormSection>
   );
 }

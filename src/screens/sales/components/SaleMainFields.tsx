@@ -6,7 +6,6 @@ import { AmountAndDateFields } from '../../../components/forms/AmountAndDateFiel
 import { CheckboxField } from '../../../components/forms/CheckboxField';
 import { TextField } from '../../../components/forms/TextField';
 import type { FormControl } from '../../../components/forms/useField';
-import { SplitRow } from '../../../components/layout/SplitRow';
 import { Card } from '../../../components/ui/Card';
 import type { Cents } from '../../../domain/money';
 import { formatMoney } from '../../../i18n/formatters';
@@ -56,13 +55,12 @@ export function SaleMainFields({
       {hasSuggestions && (
         <ProductSuggestions query={description} onSelect={autofill.selectProduct} />
       )}
-      <SplitRow>
-        <ActivityField control={control} name="activity" />
+      <ActivityField control={control} name="activity">
         <CheckboxField control={control} name="hasInvoice" label={t('common.withInvoice')} />
         {mode === 'CPF' && (
           <CheckboxField control={control} name="isFromCompany" label={t('common.fromCompany')} />
         )}
-      </SplitRow>
+      </ActivityField>
     </Card>
   );
 }
