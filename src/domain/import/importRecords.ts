@@ -42,9 +42,14 @@ export function getDefaultActivity(
   return goodsActivity ?? (isMarketplace ? 'resale' : 'service');
 }
 
-/** A service has no purchase cost to ask for. */
-export function isCostRequired({ order, values }: OrderLine, defaultActivity: Activity): boolean {
-  return values.unitCost === null && (order.activity ?? defaultActivity) !== 'service';
+/** A service has no purchase cost to ask for, except in Sobra's own export, where an empty cost is an unknown one. */
+export function isCostRequired(
+  { order, values }: OrderLine,
+  source: ImportSource,
+  defaultActivity: Activity,
+): boolean {
+  const isService = (order.activity ?? defaultActivity) === 'service';
+  return values.unitCost === null && (!isService || source === 'sobra');
 }
 
 /** Returns the sale form's initial values for an order that needs review. Its items become one sale. */
@@ -82,7 +87,7 @@ function createSaleBuilder(
     const { order, values } = line;
     const input: SaleInput = {
       ...values,
-      unitCost: isCostRequired(line, defaults.activity)
+      unitCost: isCostRequired(line, source, defaults.activity)
         ? resolveCost(values)
         : (values.unitCost ?? 0),
       feeType: 'amount',

@@ -17,6 +17,8 @@ type OrderOutcome = 'sale' | 'cancelled' | 'returned' | 'skipped' | 'needsReview
 /** Why an order is `skipped` or `needsReview`. */
 type OutcomeReason =
   | 'unpaid'
+  | 'expense'
+  | 'summaryRow'
   | 'cancelledWithoutAmounts'
   | 'mercadoLivreOrder'
   | 'missingAmounts'

@@ -35,16 +35,16 @@ export function listProducts(
 ): Product[] {
   const getProductKey = createCachedNormalizer();
   const newestSales = new Map<string, Sale>();
-  function indexSale(sale: Sale, description: string): void {
+  function recordIfNewest(sale: Sale, description: string): void {
     const key = getProductKey(description);
     if (key !== '' && sale.date >= (newestSales.get(key)?.date ?? '')) {
       newestSales.set(key, sale);
     }
   }
   for (const sale of storedSales.filter(hasStatedCost)) {
-    indexSale(sale, sale.description);
+    recordIfNewest(sale, sale.description);
     if (sale.imported) {
-      indexSale(sale, sale.imported.description);
+      recordIfNewest(sale, sale.imported.description);
     }
   }
 
@@ -81,7 +81,8 @@ export function createCostResolver(
   return ({ description, quantity, grossValue }) => {
     const key = getProductKey(description);
     if (key === '' && answers.unnamedCostBasisPoints !== null) {
-      return Math.round(applyBasisPoints(grossValue, answers.unnamedCostBasisPoints) / quantity);
+      // Rounded up, so that no part of the cost counts as profit.
+      return Math.ceil(applyBasisPoints(grossValue, answers.unnamedCostBasisPoints) / quantity);
     }
     return costsByKey.get(key) ?? null;
   };

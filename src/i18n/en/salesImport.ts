@@ -151,14 +151,40 @@ export const salesImport: Translations['salesImport'] = {
     amountBasis: {
       title: 'Is “{{columnName}}” a total or per unit?',
       message: 'Row {{rowNumber}} has more than one unit and shows {{cellText}}.',
-      total: {
-        title: 'Total of the row',
-        description: 'It already covers every unit',
-      },
-      unit: {
-        title: 'Per unit',
-        description: 'Sobra multiplies it by the quantity',
-      },
+    },
+    extraCharge: {
+      title: 'Is “{{columnName}}” still to be deducted from the sale?',
+      message: 'Row {{rowNumber}} shows {{cellText}} in that column.',
+    },
+    netAmount: {
+      title: 'What is “{{columnName}}” in your spreadsheet?',
+      message: 'Row {{rowNumber}} shows {{cellText}}, which the other columns do not explain.',
+    },
+  },
+  choices: {
+    total: {
+      title: 'Total of the row',
+      description: 'It already covers every unit',
+    },
+    unit: {
+      title: 'Per unit',
+      description: 'Sobra multiplies it by the quantity',
+    },
+    deduct: {
+      title: 'Yes, deduct it',
+      description: 'It is added to the fees',
+    },
+    ignore: {
+      title: 'Do not deduct it',
+      description: 'It is already deducted, or I do not pay it',
+    },
+    payout: {
+      title: 'What I received',
+      description: 'The sale less fees and shipping',
+    },
+    profit: {
+      title: 'My profit',
+      description: 'The product’s cost is deducted too',
     },
   },
   mapping: {
@@ -167,6 +193,10 @@ export const salesImport: Translations['salesImport'] = {
     open: 'Choose the columns',
     adjust: 'Adjust columns',
     usage: '{{usedCount}} of {{columnCount}} columns in use',
+    unused: {
+      title: 'Not counted: {{names}}',
+      message: 'If that is a quantity, a cost or the sale value, tap to choose it.',
+    },
     required: 'Required',
     optional: 'Optional',
     column: 'Column “{{name}}”',
@@ -270,17 +300,19 @@ export const salesImport: Translations['salesImport'] = {
   },
   reasons: {
     unpaid: 'Not paid',
+    expense: 'It is an expense, not a sale',
+    summaryRow: 'It looks like a total or a balance, not a sale',
     cancelledWithoutAmounts: 'Cancelled or returned, without amounts',
     mercadoLivreOrder: 'Comes in with the Mercado Livre file',
     missingAmounts: 'The file has no amounts for it',
     missingItems: 'Some of its items are not in the file',
     noPayout: 'You received nothing for it',
     partialRefund: 'Partly refunded: record the refund on the sale',
-    unknownStatus: 'Unknown status: “{{status}}”',
+    unknownStatus: 'The file says “{{status}}”',
   },
   problems: {
     missingDate: 'The sale date is missing',
-    invalidDate: '“{{cellText}}” is not a valid date',
+    invalidDate: '“{{cellText}}” is not a valid day, month and year',
     futureDate: 'The date is in the future',
     missingAmount: 'The sale amount is missing',
     invalidAmount: '“{{cellText}}” is not an amount',

@@ -150,14 +150,41 @@ export const salesImport = {
     amountBasis: {
       title: '“{{columnName}}” é o total ou por unidade?',
       message: 'A linha {{rowNumber}} tem mais de uma unidade e mostra {{cellText}}.',
-      total: {
-        title: 'Total da linha',
-        description: 'Já soma todas as unidades',
-      },
-      unit: {
-        title: 'Por unidade',
-        description: 'O Sobra multiplica pela quantidade',
-      },
+    },
+    extraCharge: {
+      title: 'Falta tirar “{{columnName}}” do valor da venda?',
+      message: 'A linha {{rowNumber}} mostra {{cellText}} nessa coluna.',
+    },
+    netAmount: {
+      title: 'O que é “{{columnName}}” na sua planilha?',
+      message:
+        'A linha {{rowNumber}} mostra {{cellText}}, e as outras colunas não explicam esse valor.',
+    },
+  },
+  choices: {
+    total: {
+      title: 'Total da linha',
+      description: 'Já soma todas as unidades',
+    },
+    unit: {
+      title: 'Por unidade',
+      description: 'O Sobra multiplica pela quantidade',
+    },
+    deduct: {
+      title: 'Sim, tirar',
+      description: 'Entra junto com as taxas',
+    },
+    ignore: {
+      title: 'Não tirar',
+      description: 'Já foi tirado, ou não sou eu que pago',
+    },
+    payout: {
+      title: 'O que eu recebi',
+      description: 'A venda menos as taxas e o frete',
+    },
+    profit: {
+      title: 'O meu lucro',
+      description: 'Já tira também o custo do produto',
     },
   },
   mapping: {
@@ -166,6 +193,10 @@ export const salesImport = {
     open: 'Indicar as colunas',
     adjust: 'Ajustar colunas',
     usage: '{{usedCount}} de {{columnCount}} colunas em uso',
+    unused: {
+      title: 'Fora da conta: {{names}}',
+      message: 'Se for quantidade, custo ou valor da venda, toque para indicar.',
+    },
     required: 'Obrigatórias',
     optional: 'Opcionais',
     column: 'Coluna “{{name}}”',
@@ -269,17 +300,19 @@ export const salesImport = {
   },
   reasons: {
     unpaid: 'Não foi paga',
+    expense: 'É uma saída, não uma venda',
+    summaryRow: 'Parece um total ou saldo, não uma venda',
     cancelledWithoutAmounts: 'Cancelada ou devolvida, sem valores',
     mercadoLivreOrder: 'Entra pelo arquivo do Mercado Livre',
     missingAmounts: 'O arquivo não traz os valores',
     missingItems: 'Faltam itens do pedido no arquivo',
     noPayout: 'Você não recebeu nada por ela',
     partialRefund: 'Reembolso parcial: registre a devolução na venda',
-    unknownStatus: 'Situação desconhecida: “{{status}}”',
+    unknownStatus: 'O arquivo diz “{{status}}”',
   },
   problems: {
     missingDate: 'Está sem a data da venda',
-    invalidDate: '“{{cellText}}” não é uma data válida',
+    invalidDate: '“{{cellText}}” não é uma data com dia, mês e ano válidos',
     futureDate: 'A data está no futuro',
     missingAmount: 'Está sem o valor da venda',
     invalidAmount: '“{{cellText}}” não é um valor',

@@ -7,7 +7,7 @@ import { fileSystem } from './fileSystem';
 const storage = createAsyncStorage('sobra');
 
 /** The library's own iOS backup exclusion uses a URL with no `file` scheme and discards the error. */
-async function excludeDatabaseFromBackup(): Promise<void> {
+async function disableDatabaseBackup(): Promise<void> {
   if (Platform.OS === 'ios') {
     await fileSystem.createDirectory(`${LibraryDirectoryPath}/Application Support`);
   }
@@ -16,7 +16,7 @@ async function excludeDatabaseFromBackup(): Promise<void> {
 export const keyValueStorage: KeyValueStorage = {
   getMany: keys => storage.getMany(keys),
   async setMany(entries) {
-    await excludeDatabaseFromBackup();
+    await disableDatabaseBackup();
     await storage.setMany(entries);
   },
   removeMany: keys => storage.removeMany(keys),

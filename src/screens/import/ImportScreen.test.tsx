@@ -3,10 +3,10 @@ import { fillField, openTab, pressControl, pressInSheet, submitForm } from '../.
 import { buildSale, type DataOverrides } from '../../../test/builders';
 import { createFakeServices, type FakeServices } from '../../../test/fakes/services';
 import { buildCsv, readImportFixture } from '../../../test/importFiles';
+import { buildPriorRevenueByMonth } from '../../../test/priorRevenue';
 import { renderApp } from '../../../test/renderApp';
 import { openStore } from '../../../test/store';
 import { listRecords } from '../../domain/collection';
-import { createEmptyBreakdown } from '../../domain/tax/revenue';
 import * as parser from '../../services/import/parseSalesFile';
 
 const ONE_SALE = buildCsv(['Data;Produto;Valor', '13/10/2026;Capa;100,00']);
@@ -94,7 +94,7 @@ test('reviews a table after the owner maps its columns', async () => {
   await pressControl('Use these columns');
 
   expect(await screen.findByText('1 new sale')).toBeOnTheScreen();
-  expect(screen.getByText('Row 3 · “ontem” is not a valid date')).toBeOnTheScreen();
+  expect(screen.getByText('Row 3 · “ontem” is not a valid day, month and year')).toBeOnTheScreen();
 });
 
 test('counts an order as present once it is saved through the sale form', async () => {
@@ -131,9 +131,8 @@ test('undoes an import and reopens its review with the typed costs', async () =>
 });
 
 test('replaces prior revenue only in the months that the owner chooses', async () => {
-  const revenue = { ...createEmptyBreakdown(), resale: { withInvoice: 0, withoutInvoice: 500_00 } };
   const services = await openFile(buildCsv(['Data;Valor', '16/05/2026;500', '16/06/2026;10']), {
-    priorRevenue: { '2026-05': { id: '2026-05', revenue }, '2026-06': { id: '2026-06', revenue } },
+    priorRevenue: buildPriorRevenueByMonth({ '2026-05': 500_00, '2026-06': 500_00 }),
   });
 
   await pressControl('Import 2 sales');
@@ -145,9 +144,8 @@ test('replaces prior revenue only in the months that the owner chooses', async (
 });
 
 test('keeps the part of a replaced total that the file does not cover', async () => {
-  const revenue = { ...createEmptyBreakdown(), resale: { withInvoice: 0, withoutInvoice: 500_00 } };
   const services = await openFile(ONE_SALE, {
-    priorRevenue: { '2026-10': { id: '2026-10', revenue } },
+    priorRevenue: buildPriorRevenueByMonth({ '2026-10': 500_00 }),
   });
 
   await pressControl('Import 1 sale');

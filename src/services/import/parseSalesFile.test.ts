@@ -69,7 +69,7 @@ describe('fixtures', () => {
 describe('the same spreadsheet saved another way', () => {
   const originalBytes = readImportFixture('own-spreadsheet.csv');
   const text = Buffer.from(originalBytes).toString('latin1').replaceAll('\x96', '–');
-  const swapSeparators = (amount: string) =>
+  const switchSeparators = (amount: string) =>
     amount.replace(/[.,]/g, mark => (mark === '.' ? ',' : '.'));
 
   async function readFigures(bytes: Uint8Array) {
@@ -96,7 +96,7 @@ describe('the same spreadsheet saved another way', () => {
     ['more title rows', Buffer.from(`Loja, a melhor\nData;12/06/2026\n${text}`)],
     ['ISO dates', Buffer.from(text.replace(/(\d\d)\/(\d\d)\/(\d{4})/g, '$3-$2-$1'))],
     ['month-first dates', Buffer.from(text.replace(/(\d\d)\/(\d\d)\//g, '$2/$1/'))],
-    ['decimal points', Buffer.from(text.replace(/R\$ [\d.,]+/g, swapSeparators))],
+    ['decimal points', Buffer.from(text.replace(/R\$ [\d.,]+/g, switchSeparators))],
   ])('gives the same figures with %s', async (_name, bytes) => {
     expect(await readFigures(bytes)).toEqual(await readFigures(originalBytes));
   });
@@ -216,7 +216,7 @@ describe('damaged files', () => {
     { minLength: 1, maxLength: 3 },
   );
 
-  function mutateBytes(
+  function corruptBytes(
     bytes: Uint8Array,
     changes: { position: number; deletedCount: number; inserted: Uint8Array }[],
   ) {
@@ -239,7 +239,7 @@ describe('damaged files', () => {
       const bytes = readImportFixture(fileName);
       await fc.assert(
         fc.asyncProperty(mutations, changes =>
-          expectResultOrImportError(mutateBytes(bytes, changes)),
+          expectResultOrImportError(corruptBytes(bytes, changes)),
         ),
         { seed: 5, numRuns: 100 },
       );
@@ -256,7 +256,7 @@ describe('damaged files', () => {
       await fc.assert(
         fc.asyncProperty(entryNames, mutations, (name, changes) =>
           expectResultOrImportError(
-            zipSync({ ...entries, [name]: mutateBytes(entries[name], changes) }, { level: 0 }),
+            zipSync({ ...entries, [name]: corruptBytes(entries[name], changes) }, { level: 0 }),
           ),
         ),
         { seed: 5, numRuns: 100 },

@@ -3,7 +3,7 @@ import { createGenericReader } from './formats/genericTable';
 import { createMercadoLivreReader } from './formats/mercadoLivre';
 import { createShopeeReader } from './formats/shopee';
 import { ImportError, RowError } from './importError';
-import { createProgressReporter, scaleProgress, type ProgressReporter } from './progress';
+import { createProgressReporter, mapProgressRange, type ProgressReporter } from './progress';
 import type { QuestionLog } from './questions';
 import { readSheets } from './readers/readSheets';
 import { chooseTable, type OrderReader, type Table } from './table';
@@ -55,7 +55,10 @@ export async function parseSalesFile(
   options: ParseOptions = {},
 ): Promise<ParsedFile> {
   const reportProgress = createProgressReporter(options);
-  const sheets = await readSheets(bytes, scaleProgress(reportProgress, 0, CELL_READING_PROGRESS));
+  const sheets = await readSheets(
+    bytes,
+    mapProgressRange(reportProgress, 0, CELL_READING_PROGRESS),
+  );
 
   const questionLog: QuestionLog = { answers: options.answers, unanswered: [] };
   const table = chooseTable(sheets, questionLog);
@@ -66,7 +69,7 @@ export async function parseSalesFile(
 
   const { orders, problems } = await readOrders(
     reader,
-    scaleProgress(reportProgress, CELL_READING_PROGRESS, 1),
+    mapProgressRange(reportProgress, CELL_READING_PROGRESS, 1),
   );
   return {
     source: table.source,

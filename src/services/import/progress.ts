@@ -29,7 +29,7 @@ export function createProgressReporter({ signal, onProgress }: ParseOptions): Pr
 }
 
 /** Returns the reporter of a stage that spans `start` to `end` of the whole. */
-export function scaleProgress(
+export function mapProgressRange(
   reportProgress: ProgressReporter,
   start: number,
   end: number,

@@ -37,3 +37,14 @@ export function resolveColumnQuestion<Kind extends QuestionKind>(
     },
   });
 }
+
+/** Returns a function that asks about a column on its first call, so that a column that no row makes ambiguous raises no question. */
+export function createLazyQuestion<Kind extends QuestionKind>(
+  table: Table,
+  columnIndex: number | undefined,
+  kind: Kind,
+  choices: QuestionOfKind<Kind>['choices'],
+): (row: Row) => Choice<Kind> {
+  let answer: Choice<Kind> | undefined;
+  return row => (answer ??= resolveColumnQuestion(table, row, columnIndex, kind, choices));
+}

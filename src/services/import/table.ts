@@ -38,6 +38,11 @@ export interface OrderReader {
 /** A title row can hold one known word by chance. */
 const MIN_KNOWN_HEADER_COUNT = 2;
 
+/** Returns an empty string for `columnIndex` undefined. */
+export function getHeader({ headers }: Table, columnIndex: number | undefined): string {
+  return headers[columnIndex ?? -1] ?? '';
+}
+
 function hasDate({ cells }: Row): boolean {
   return cells.some(cell => typeof cell === 'string' && isDateText(cell));
 }

@@ -49,6 +49,8 @@ export interface TableColumn {
 export interface TableLayout {
   columns: TableColumn[];
   mapping: ColumnMapping;
+  /** The columns of the owner's spreadsheet that hold numbers of unknown meaning. */
+  unusedColumnNames: string[];
 }
 
 interface ChoiceByKind {
@@ -57,6 +59,8 @@ interface ChoiceByKind {
   dateOrder: 'dayFirst' | 'monthFirst';
   separator: 'thousands' | 'decimal';
   amountBasis: 'total' | 'unit';
+  extraCharge: 'deduct' | 'ignore';
+  netAmount: 'payout' | 'profit';
 }
 
 export type QuestionKind = keyof ChoiceByKind;

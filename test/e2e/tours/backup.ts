@@ -11,7 +11,7 @@ const FROZEN_BACKUP = readFileSync(join(__dirname, '../../fixtures/version-1/bac
 const NEWER_HEADER = `SOBRA-BACKUP 2 ${hash('sha256', 'SOBRA-BACKUP 2', 'base64')}\n`;
 
 /** Makes the page's call of `methodName` at `callIndex` wait. Returns the function that settles that call. */
-async function pauseCipher(page: Page, methodName: 'encrypt' | 'decrypt', callIndex: number) {
+async function blockCipherCall(page: Page, methodName: 'encrypt' | 'decrypt', callIndex: number) {
   const pause = await page.evaluateHandle(
     ([name, pausedIndex]) => {
       const method = crypto.subtle[name].bind(crypto.subtle);
@@ -73,7 +73,7 @@ export const tours: Tour[] = [
 
       await fillField(page, t('backup.passphrase.label'), PASSPHRASE);
       await fillField(page, t('backup.passphrase.repeat'), PASSPHRASE);
-      const settleExport = await pauseCipher(page, 'encrypt', 40);
+      const settleExport = await blockCipherCall(page, 'encrypt', 40);
       await pressControl(page, t('backup.create.submit'));
       await page.getByRole('progressbar', { name: t('backup.create.working') }).waitFor();
       await captureState('working');
@@ -106,7 +106,7 @@ export const tours: Tour[] = [
       await submitPassphrase(page, t, 'pao de queijo');
       await page.getByText(t('backup.passphrase.wrong')).waitFor();
       await captureState('restore-wrong-passphrase');
-      const settleVerification = await pauseCipher(page, 'decrypt', 25);
+      const settleVerification = await blockCipherCall(page, 'decrypt', 25);
       await submitPassphrase(page, t);
       await captureState('restore-verifying');
       await settleVerification('resolve');
@@ -150,7 +150,7 @@ export const tours: Tour[] = [
       await captureState('review');
       await fillField(page, t('erase.typeWord', { word: t('erase.word') }), t('erase.word'));
       await captureState('confirmed');
-      const settleRestore = await pauseCipher(page, 'encrypt', 0);
+      const settleRestore = await blockCipherCall(page, 'encrypt', 0);
       await pressControl(page, t('backup.restore.submit'));
       await captureState('working');
       await settleRestore('reject');

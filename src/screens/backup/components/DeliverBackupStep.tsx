@@ -40,7 +40,7 @@ export function DeliverBackupStep({ file, summary }: CreatedBackup): ReactNode {
     }
   });
 
-  async function deliverFile(action: FileAction): Promise<boolean> {
+  async function exportFile(action: FileAction): Promise<boolean> {
     if (action === 'save') {
       return (await documents.saveFile(file)) === 'saved';
     }
@@ -58,7 +58,7 @@ export function DeliverBackupStep({ file, summary }: CreatedBackup): ReactNode {
   const [handleAction, isRunning] = useAsyncAction(async (action: FileAction) => {
     setLastAction(action);
     try {
-      if (await deliverFile(action)) {
+      if (await exportFile(action)) {
         await dispatch(commitActions(backupSaved(summary.date)));
         haptics.triggerFeedback('success');
         setIsDelivered(true);

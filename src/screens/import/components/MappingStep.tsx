@@ -37,7 +37,7 @@ const FIELD_ICONS: Record<TableField, IconName> = {
 };
 
 /** A column holds one field, so the field that had `columnIndex` loses it. */
-function assignColumn(
+function setFieldColumn(
   mapping: ColumnMapping,
   field: TableField,
   columnIndex: number | undefined,
@@ -106,7 +106,7 @@ export function MappingStep({ layout, onApply, onBack }: MappingStepProps): Reac
           columns={layout.columns}
           selectedIndex={mapping[editedField]}
           onSelect={columnIndex => {
-            setMapping(assignColumn(mapping, editedField, columnIndex));
+            setMapping(setFieldColumn(mapping, editedField, columnIndex));
             setEditedField(undefined);
           }}
           onClose={() => setEditedField(undefined)}

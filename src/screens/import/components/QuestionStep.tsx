@@ -21,6 +21,15 @@ interface Option {
   description: string;
 }
 
+const CHOICE_ICONS = {
+  total: 'sigma',
+  unit: 'package-variant-closed',
+  deduct: 'minus-circle-outline',
+  ignore: 'eye-off-outline',
+  payout: 'wallet-outline',
+  profit: 'trending-up',
+} as const;
+
 /** Describes each choice by what the example cell would mean under it. */
 function useQuestionOptions(question: Question): Option[] {
   const { t } = useTranslation();
@@ -43,11 +52,13 @@ function useQuestionOptions(question: Question): Option[] {
         description: t(`salesImport.questions.separator.${choice}`),
       }));
     case 'amountBasis':
+    case 'extraCharge':
+    case 'netAmount':
       return question.choices.map(choice => ({
         choice,
-        icon: choice === 'total' ? 'sigma' : 'package-variant-closed',
-        title: t(`salesImport.questions.amountBasis.${choice}.title`),
-        description: t(`salesImport.questions.amountBasis.${choice}.description`),
+        icon: CHOICE_ICONS[choice],
+        title: t(`salesImport.choices.${choice}.title`),
+        description: t(`salesImport.choices.${choice}.description`),
       }));
     default:
       return question.choices.map(choice => ({

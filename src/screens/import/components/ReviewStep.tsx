@@ -4,6 +4,7 @@ import { useAsyncAction } from '../../../components/hooks/useAsyncAction';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { StackScreen } from '../../../components/layout/StackScreen';
 import { Button } from '../../../components/ui/Button';
+import { Notice } from '../../../components/ui/Notice';
 import { getDefaultActivity, type SaleDefaults } from '../../../domain/import/importRecords';
 import type { PlanSummary } from '../../../domain/import/planSummary';
 import { createCostResolver, type CostAnswers } from '../../../domain/import/productCosts';
@@ -70,6 +71,7 @@ export function ReviewStep({
     );
   }
 
+  const unusedColumnNames = file.layout?.unusedColumnNames ?? [];
   const importLabel =
     summary.newSaleCount > 0
       ? t('salesImport.review.import', { count: summary.newSaleCount })
@@ -88,6 +90,15 @@ export function ReviewStep({
     >
       <ScrollBody footer={footer}>
         <FileCard file={file} period={summary.period} onMapColumns={onMapColumns} />
+        {unusedColumnNames.length > 0 && (
+          <Notice
+            tone="amber"
+            icon="table-question"
+            title={t('salesImport.mapping.unused.title', { names: unusedColumnNames.join(', ') })}
+            message={t('salesImport.mapping.unused.message')}
+            onPress={onMapColumns}
+          />
+        )}
         <ReviewSummary
           summary={summary}
           problems={plan.problems}

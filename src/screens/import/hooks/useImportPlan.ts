@@ -30,7 +30,7 @@ export function useImportPlan(file: SalesFile, defaultActivity: Activity): Impor
   const summary = useMemo(() => summarizePlan(plan), [plan]);
   const products = useMemo(() => {
     const costlessLines = listAddedLines(plan).filter(line =>
-      isCostRequired(line, defaultActivity),
+      isCostRequired(line, plan.source, defaultActivity),
     );
     return listProducts(
       costlessLines.map(line => line.values),

@@ -26,17 +26,44 @@ describe('questions', () => {
     ],
     [
       'amountBasis',
-      ['Data;Qtd;Valor;Custo', '16/05/2026;2;50;10'],
+      ['Data;Qtd;Total;Custo', '16/05/2026;2;50;10'],
       'unit',
       { items: [{ unitCostCents: 10_00 }] },
     ],
     [
       'amountBasis',
-      ['Data;Qtd;Valor;Custo', '16/05/2026;2;50;10'],
+      ['Data;Qtd;Total;Custo', '16/05/2026;2;50;10'],
       'total',
       { items: [{ unitCostCents: 5_00 }] },
     ],
     ['amountBasis', ['Data;Qtd;Preço', '16/05/2026;2;50'], 'unit', { grossCents: 100_00 }],
+    ['amountBasis', ['Data;Qtd;Valor', '16/05/2026;50;2,50'], 'unit', { grossCents: 125_00 }],
+    [
+      'grossColumn',
+      ['Data;Qtd;Valor de venda;Total', '16/05/2026;3;50;150'],
+      'Total',
+      { grossCents: 150_00 },
+    ],
+    [
+      'extraCharge',
+      ['Data;Valor;Taxa;Comissão', '16/05/2026;100;4;14%'],
+      'deduct',
+      { feeCents: 18_00 },
+    ],
+    [
+      'extraCharge',
+      ['Data;Valor;Taxa;Desconto', '16/05/2026;100;4;10'],
+      'ignore',
+      { feeCents: 4_00 },
+    ],
+    ['netAmount', ['Data;Valor;Taxa;Líquido', '16/05/2026;100;3;95'], 'payout', { feeCents: 5_00 }],
+    ['netAmount', ['Data;Valor;Taxa;Líquido', '16/05/2026;100;3;57'], 'profit', { feeCents: 3_00 }],
+    [
+      'netAmount',
+      ['Data;Valor;Taxa;Custo;Líquido', '16/05/2026;100;3;40;51'],
+      'profit',
+      { feeCents: 9_00 },
+    ],
     [
       'grossColumn',
       ['Data;Valor;Taxa;Total', '16/05/2026;50;5;45'],
@@ -100,6 +127,12 @@ describe('columns', () => {
     });
   });
 
+  test('lists the unused columns whose numbers may matter', async () => {
+    const { layout } = await parseCsv(['Data;Cliente;Peças;Valor;Lucro', '16/05/2026;Ana;3;50;20']);
+
+    expect(layout.unusedColumnNames).toEqual(['Peças']);
+  });
+
   test('reads the first row of a table without a header through a mapping', async () => {
     const { orders } = await parseCsv(['16/05/2026;10,00', '17/05/2026;20,00'], {
       mapping: { date: 0, gross: 1 },
@@ -132,10 +165,46 @@ describe('columns', () => {
       { payoutCents: 23_00 },
     ],
     [
-      'a net amount below the listed fee',
-      'Data;Valor;Taxa;Líquido',
-      '16/05/2026;100;3;95',
+      "a card terminal's net amount below the listed fee",
+      'Data;Bandeira;Valor;Taxa;Líquido',
+      '16/05/2026;Visa;100;3;95',
       { feeCents: 5_00 },
+    ],
+    [
+      'a net amount before shipping',
+      'Data;Valor;Taxa;Líquido;Frete',
+      '16/05/2026;100;5;95;20',
+      { feeCents: 5_00 },
+    ],
+    [
+      'a net amount after packaging',
+      'Data;Valor;Taxa;Embalagem;Líquido;Custo',
+      '16/05/2026;100;5;2;93;40',
+      { feeCents: 5_00 },
+    ],
+    [
+      'one fee as a rate and an amount',
+      'Data;Valor;Taxa (%);Taxa (R$)',
+      '16/05/2026;100;12%;12',
+      { feeCents: 12_00 },
+    ],
+    [
+      'the product cost beside a total cost',
+      'Data;Valor;Custo do produto;Taxa;Custo total',
+      '16/05/2026;100;40;5;45',
+      { items: [{ unitCostCents: 40_00 }] },
+    ],
+    [
+      'a cost of zero as unknown',
+      'Data;Valor;Custo total',
+      '16/05/2026;100;0,00',
+      { items: [{ unitCostCents: null }] },
+    ],
+    [
+      'the sale date beside a purchase date',
+      'Data da compra;Data;Valor',
+      '13/03/2026;16/05/2026;100',
+      { date: '2026-05-16' },
     ],
     [
       'a net amount that is the profit',
@@ -202,9 +271,35 @@ test.each([
   ['Estorno parcial', 'needsReview'],
   ['Não entregue', 'needsReview'],
   ['Fiado', 'needsReview'],
+  ['A ser pago', 'skipped'],
+  ['Pago parcial', 'needsReview'],
+  ['Pago, entrega pendente', 'needsReview'],
+  ['Devolução negada', 'needsReview'],
 ])('classifies the status "%s" as %s', async (status, outcome) => {
   expect(await readOnlyOrder('Data;Valor;Status', `16/05/2026;10;${status}`)).toMatchObject({
     outcome,
+  });
+});
+
+test.each([
+  ['Tipo', 'Despesa', 'expense'],
+  ['Pago?', 'Não', 'unpaid'],
+  ['Obs.', 'CANCELADO', 'unknownStatus'],
+  ['Produto', 'Total do dia', 'summaryRow'],
+  ['Histórico', 'Saldo anterior', 'summaryRow'],
+])('keeps a row whose "%s" is "%s" out of the sales', async (header, cellText, reason) => {
+  const { orders } = await parseCsv([
+    `Data;Valor;${header}`,
+    '16/05/2026;10;',
+    `16/05/2026;10;${cellText}`,
+  ]);
+
+  expect(orders).toMatchObject([{ outcome: 'sale' }, { reason }]);
+});
+
+test('reads a table of daily totals as sales', async () => {
+  expect(await readOnlyOrder('Data;Descrição;Valor', '16/05/2026;Total do dia;150')).toMatchObject({
+    outcome: 'sale',
   });
 });
 

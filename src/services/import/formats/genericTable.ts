@@ -1,11 +1,11 @@
-import { isRefunded, type Classification, type Order } from '../../../domain/import/order';
+import { isRefunded, type Order } from '../../../domain/import/order';
 import { readOrderId, readText, readVerbatimText } from '../cells/cellText';
 import { createDateReader, readQuantity } from '../cells/columnReaders';
 import { RowError } from '../importError';
 import type { OrderReader, RowGroup, Table } from '../table';
 import type { ColumnMapping, Row, TableField } from '../types';
+import { createMarkerFinder } from './rowMarkers';
 import { createRowAmountsReader } from './tableAmounts';
-import { MERCADO_LIVRE_ORDER_HEADER } from './tableHeaders';
 import { classifyStatus, parseActivity, parseHasInvoice, parsePayerType } from './tableLabels';
 import { listDataRows, resolveLayout } from './tableLayout';
 
@@ -25,20 +25,22 @@ export function createGenericReader(
   const { mapping } = layout;
   const readDate = createDateReader(table, mapping.date);
   const readAmounts = createRowAmountsReader(table, mapping);
-  const mercadoLivreColumn = table.headers.findIndex(header =>
-    MERCADO_LIVRE_ORDER_HEADER.test(header),
-  );
+  const dataRows = listDataRows(table, mapping);
+  const findMarker = createMarkerFinder(table, dataRows);
   const readLabel = (row: Row, field: TableField): string => table.readLabel(row, mapping[field]);
 
-  function classifyRow(row: Row, payout: number): Classification {
-    if (readText(row, mercadoLivreColumn) !== '') {
-      return { outcome: 'skipped', reason: 'mercadoLivreOrder' };
-    }
+  function classifyRow(row: Row, payout: number): Pick<Order, 'outcome' | 'reason' | 'status'> {
     const classification = classifyStatus(readLabel(row, 'status'));
+    const marker = findMarker(row);
+    // A note that only raises a doubt does not override a status that settles it.
+    if (marker && (marker.outcome === 'skipped' || classification.outcome === 'sale')) {
+      return marker;
+    }
+    const status = readText(row, mapping.status);
     const hasNoPayout = payout <= 0 && readText(row, mapping.net) !== '';
     return classification.outcome === 'sale' && hasNoPayout
-      ? { outcome: 'needsReview', reason: 'noPayout' }
-      : classification;
+      ? { outcome: 'needsReview', reason: 'noPayout', status }
+      : { ...classification, status };
   }
 
   function readOrder([row]: RowGroup): Order {
@@ -47,7 +49,9 @@ export function createGenericReader(
     }
     const date = readDate(row);
     const quantity = readQuantity(row, mapping.quantity);
-    const { gross, fee, shipping, packaging, unitCost } = readAmounts(row, quantity);
+    const { gross, fee, shipping, packaging, totalCost } = readAmounts(row, quantity);
+    // A sale stores a whole unit cost. The fee takes the cents that are left, so that the profit is exact.
+    const costRemainder = (totalCost ?? 0) % quantity;
     const payout = gross - fee - shipping;
     const classification = classifyRow(row, payout);
     const isPaid = classification.outcome !== 'skipped' && !isRefunded(classification);
@@ -60,9 +64,9 @@ export function createGenericReader(
       rowNumber: row.number,
       externalId: readOrderId(row, mapping.orderId),
       date,
-      status: readText(row, mapping.status),
+      status: classification.status,
       grossCents: gross,
-      feeCents: fee,
+      feeCents: fee + costRemainder,
       shippingCents: shipping,
       packagingCents: packaging,
       payoutCents: isPaid ? payout : 0,
@@ -71,7 +75,7 @@ export function createGenericReader(
           description: readVerbatimText(row, mapping.description),
           quantity,
           subtotalCents: gross,
-          unitCostCents: unitCost,
+          unitCostCents: totalCost && Math.floor(totalCost / quantity),
         },
       ],
       hasInvoice:
@@ -85,6 +89,6 @@ export function createGenericReader(
   return {
     layout,
     readOrder,
-    rowGroups: listDataRows(table, mapping).map(row => [row]),
+    rowGroups: dataRows.map(row => [row]),
   };
 }

@@ -6,7 +6,14 @@ import type { ColumnMapping, Row, TableField } from '../types';
 /** Any of these can be the gross amount, so a table with two of them raises a question. */
 export const VAGUE_GROSS_HEADERS = [
   'valor total',
+  'vlr total',
+  'valor final',
   'total',
+  'valor da venda',
+  'valor de venda',
+  'valor venda',
+  'valor cobrado',
+  'vendido por',
   'valor',
   'vlr',
   'valor pago',
@@ -20,9 +27,9 @@ export const VAGUE_GROSS_HEADERS = [
   'price',
 ];
 
-/** The column of a Mercado Pago report that marks a Mercado Livre sale. */
-export const MERCADO_LIVRE_ORDER_HEADER =
-  /^(numero|n|codigo|id) d[aeo] (venda|pedido) [nd]o mercado li[vb]re/;
+/** A column that may be deducted from the gross amount. */
+export const CHARGE_HEADER_PATTERN =
+  /\b(taxa|tarifa|comiss|imposto|juros|desconto|cupom|frete|embalage|tax|fee|discount)/;
 
 const TABLE_HEADERS: Record<TableField, readonly string[]> = {
   date: [
@@ -31,11 +38,11 @@ const TABLE_HEADERS: Record<TableField, readonly string[]> = {
     'data venda',
     'data da transacao',
     'data do pedido',
-    'data da compra',
     'data da compra date created',
     'data e hora',
     'data hora',
     'data',
+    'data da compra',
     'data de criacao',
     'data do pagamento',
     'data de pagamento',
@@ -47,9 +54,6 @@ const TABLE_HEADERS: Record<TableField, readonly string[]> = {
   ],
   gross: [
     'valor bruto',
-    'valor da venda',
-    'valor de venda',
-    'valor venda',
     'total da venda',
     'valor da transacao',
     'valor do pedido',
@@ -66,6 +70,10 @@ const TABLE_HEADERS: Record<TableField, readonly string[]> = {
     'preco unitario',
     'valor unit',
     'preco unit',
+    'valor un',
+    'preco un',
+    'vlr unit',
+    'vlr un',
     'unit price',
   ],
   description: [
@@ -75,25 +83,41 @@ const TABLE_HEADERS: Record<TableField, readonly string[]> = {
     'produto',
     'produto servico',
     'servico',
-    'item',
     'mercadoria',
+    'peca',
+    'item',
     'descricao da operacao reason',
     'description',
     'product',
   ],
-  quantity: ['quantidade', 'qtd', 'qtde', 'quant', 'qnt', 'unidades', 'quantity', 'qty'],
+  quantity: [
+    'quantidade',
+    'qtd',
+    'qtde',
+    'qtd vendida',
+    'quantidade vendida',
+    'quant',
+    'qnt',
+    'unidades',
+    'quantity',
+    'qty',
+  ],
   cost: [
     'custo unitario',
     'custo unit',
+    'custo un',
     'custo por unidade',
-    'custo total',
     'custo',
     'custo do produto',
     'preco de custo',
     'valor de custo',
+    'preco de compra',
+    'valor de compra',
     'unit cost',
-    'total cost',
     'cost',
+    // Last, because beside another cost column these include the fees.
+    'custo total',
+    'total cost',
   ],
   fee: [
     'taxa',
@@ -181,8 +205,12 @@ const KNOWN_HEADERS = new Set([
   ...SOURCE_SIGNATURES.flatMap(([, headers]) => headers),
 ]);
 
+export function isKnownHeader(header: string): boolean {
+  return KNOWN_HEADERS.has(header);
+}
+
 export function countKnownHeaders(cells: Row['cells']): number {
-  return cells.filter(cell => KNOWN_HEADERS.has(normalizeHeader(cell))).length;
+  return cells.filter(cell => isKnownHeader(normalizeHeader(cell))).length;
 }
 
 export function detectSource(headers: readonly string[]): ImportSource {

@@ -8,10 +8,14 @@ const STATUS_RULES: readonly [RegExp, Classification][] = [
     /^(?=.*par[ct]ial).*(cancel|devol|estorn|reembols|refund)/,
     { outcome: 'needsReview', reason: 'partialRefund' },
   ],
+  [
+    /par[ct]ial|(entrega|envio) pendente|pendente de (entrega|envio)|(cancelamento|devolucao|estorno|reembolso) (negad|recusad|solicitad|pendente)/,
+    { outcome: 'needsReview', reason: 'unknownStatus' },
+  ],
   [/cancel|desfeit/, { outcome: 'cancelled' }],
   [/devol|estorn|reembols|charged?.?back|refund|return/, { outcome: 'returned' }],
   [
-    /nao (pag|aprov|autoriz)|negad|recusad|rejeit|reprovad|pendente|aguardando pag|expirad|falh|unpaid|not paid|pending|rejected|declined|denied|failed/,
+    /nao (foi )?(pag|aprov|autoriz)|a ser pag|negad|recusad|rejeit|reprovad|pendente|aguardando pag|expirad|falh|unpaid|not paid|pending|rejected|declined|denied|failed/,
     { outcome: 'skipped', reason: 'unpaid' },
   ],
   [

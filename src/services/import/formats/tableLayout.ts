@@ -5,12 +5,20 @@ import { ImportError } from '../importError';
 import { HEADER_SEARCH_ROW_COUNT } from '../limits';
 import { resolveQuestion } from '../questions';
 import type { Table } from '../table';
-import type { ColumnMapping, Row, TableLayout } from '../types';
-import { mapTableColumns, VAGUE_GROSS_HEADERS } from './tableHeaders';
+import type { ColumnMapping, Row, TableColumn, TableLayout } from '../types';
+import {
+  CHARGE_HEADER_PATTERN,
+  isKnownHeader,
+  mapTableColumns,
+  VAGUE_GROSS_HEADERS,
+} from './tableHeaders';
 
 /** A document, postal code or phone number would otherwise pass as an amount. */
 const IDENTIFIER_PATTERN = /^\d{8}/;
 const TOTAL_LABEL_PATTERN = /^((sub|grand )?tota(l|is)|soma)\b/i;
+/** A column whose numbers are results or labels, so that leaving it out changes no figure. */
+const INFORMATIVE_HEADER_PATTERN =
+  /lucro|margem|markup|saldo|estoque|parcela|tamanho|profit|margin|^(n|no|cod|codigo|sku)$/;
 
 function findExample(table: Table, columnIndex: number): string | undefined {
   return table.rows
@@ -52,6 +60,25 @@ export function requireDateAndGross(
   }
 }
 
+/** A charge column is not listed, because it raises a question. */
+function listUnusedAmountColumns(
+  { headers }: Table,
+  columns: readonly TableColumn[],
+  mapping: ColumnMapping,
+): string[] {
+  const mappedIndexes = Object.values(mapping);
+  return columns
+    .filter(({ example }, index) => {
+      const header = headers[index] ?? '';
+      const isRecognized =
+        isKnownHeader(header) ||
+        CHARGE_HEADER_PATTERN.test(header) ||
+        INFORMATIVE_HEADER_PATTERN.test(header);
+      return !mappedIndexes.includes(index) && !isRecognized && parseAmountText(example ?? '');
+    })
+    .map(column => column.name);
+}
+
 export function resolveLayout(
   table: Table,
   mapping: ColumnMapping = inferMapping(table),
@@ -60,7 +87,9 @@ export function resolveLayout(
     name,
     example: findExample(table, index),
   }));
-  const layout = { columns, mapping };
+  const unusedColumnNames =
+    table.source === 'spreadsheet' ? listUnusedAmountColumns(table, columns, mapping) : [];
+  const layout = { columns, mapping, unusedColumnNames };
   const canBeMapped = columns.length > 1 && table.rows.length > 0;
   requireDateAndGross(mapping, canBeMapped ? layout : undefined);
   return layout;

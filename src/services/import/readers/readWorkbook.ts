@@ -1,7 +1,7 @@
 import type { Parser } from 'saxen';
 import { ImportError } from '../importError';
 import { MAX_ROW_COUNT } from '../limits';
-import { scaleProgress, type ProgressReporter } from '../progress';
+import { mapProgressRange, type ProgressReporter } from '../progress';
 import type { Row, Sheet } from '../types';
 import {
   createRelationshipsParser,
@@ -42,7 +42,7 @@ export async function readWorkbook(
   ];
   await readEntries(
     new Map(partParsers.filter(([entryName]) => entryNames.includes(entryName))),
-    scaleProgress(reportProgress, 0, FIRST_PASS_PROGRESS),
+    mapProgressRange(reportProgress, 0, FIRST_PASS_PROGRESS),
   );
 
   let rowCount = 0;
@@ -68,6 +68,6 @@ export async function readWorkbook(
       createWorksheetParser(workbook, row => appendRow(rows, row)),
     );
   }
-  await readEntries(sheetParsers, scaleProgress(reportProgress, FIRST_PASS_PROGRESS, 1));
+  await readEntries(sheetParsers, mapProgressRange(reportProgress, FIRST_PASS_PROGRESS, 1));
   return sheets;
 }
