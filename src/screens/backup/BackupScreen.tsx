@@ -14,9 +14,13 @@ export function BackupScreen(): ReactNode {
   const [backup, setBackup] = useState<CreatedBackup | null>(null);
   return (
     <StackScreen title={t('backup.title')} subtitle={lastBackupText}>
-      <PinGate reason={t('backup.pinReason')}>
-        {backup ? <DeliverBackupStep {...backup} /> : <CreateBackupStep onCreated={setBackup} />}
-      </PinGate>
+      {backup ? (
+        <DeliverBackupStep {...backup} />
+      ) : (
+        <PinGate reason={t('backup.pinReason')}>
+          <CreateBackupStep onCreated={setBackup} />
+        </PinGate>
+      )}
     </StackScreen>
   );
 }

@@ -142,6 +142,25 @@ describe('from the welcome screen', () => {
     expect(await screen.findByText('Update Sobra to open this backup')).toBeOnTheScreen();
   });
 
+  test('a file that the device cannot copy is not called damaged', async () => {
+    const { documents } = await openFromWelcome();
+    jest.spyOn(documents, 'pickFile').mockRejectedValue(new Error('keepLocalCopy failed'));
+
+    await pressControl('Choose file');
+
+    expect(await screen.findByText('Could not read the file')).toBeOnTheScreen();
+  });
+
+  test('closes an opened backup after 60 s in the background', async () => {
+    const services = await openFromWelcome();
+    await openBackup(services);
+    await screen.findByText('Restore this backup');
+
+    await lockInBackground(services);
+
+    expect(screen.queryByText('Restore this backup')).toBeNull();
+  });
+
   test('going back removes the picked copy', async () => {
     const services = await openFromWelcome();
     await pickFile(services);

@@ -165,6 +165,19 @@ describe('a forgotten PIN', () => {
     expect(screen.getByText('Fone sem fio')).toBeOnTheScreen();
   });
 
+  test('needs the biometric prompt again after 60 s in the background', async () => {
+    const services = await launchWithBiometrics('failure');
+    await screen.findByRole('button', { name: 'Unlock with biometrics' });
+    await pressControl('I forgot my PIN');
+    services.biometrics.nextResult = 'success';
+    await pressControl(/^Create a new PIN/);
+    await screen.findByText('New PIN');
+
+    await simulateBackground(services, 60_000);
+
+    expect(screen.queryByText('New PIN')).toBeNull();
+  });
+
   test('cannot be replaced without biometrics', async () => {
     await launchLocked();
 
@@ -181,5 +194,30 @@ describe('a forgotten PIN', () => {
     await pressControl(/^Erase all data/);
 
     expect(screen.getByRole('button', { name: 'Erase everything' })).toBeDisabled();
+  });
+});
+
+describe('a step behind the current PIN, after a biometric unlock', () => {
+  beforeEach(async () => {
+    const services = await launchWithBiometrics('success');
+    await pressControl('Settings');
+    await pressControl('Erase all data');
+    await enterPin('1234');
+    await fillField('Type ERASE to confirm', 'ERA');
+    await simulateBackground(services, 60_000);
+  });
+
+  test('asks for the PIN again', async () => {
+    await screen.findByText('Enter your current PIN');
+
+    expect(screen.queryByLabelText('Type ERASE to confirm')).toBeNull();
+  });
+
+  test('keeps what was typed', async () => {
+    await screen.findByText('Enter your current PIN');
+
+    await enterPin('1234');
+
+    expect(await screen.findByLabelText('Type ERASE to confirm')).toHaveDisplayValue('ERA');
   });
 });

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBackgroundTimeout } from '../../components/hooks/useBackgroundTimeout';
 import { StackScreen } from '../../components/layout/StackScreen';
 import { NewPinPad } from '../../components/pin/NewPinPad';
 import { useAppDispatch } from '../../state/hooks';
@@ -17,6 +18,8 @@ export function LockFlow(): ReactNode {
   const biometricUnlock = useBiometricUnlock();
   const [step, setStep] = useState<'pin' | 'forgot' | 'newPin' | 'restore' | 'erase'>('pin');
   const showOptions = (): void => setStep('forgot');
+  // Whoever finds the new PIN step open could unlock the app.
+  useBackgroundTimeout(() => step === 'newPin' && setStep('pin'));
 
   async function resetWithBiometrics(): Promise<void> {
     if (await biometricUnlock.authenticateOwner()) {

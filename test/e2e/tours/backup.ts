@@ -33,6 +33,15 @@ async function blockCipherCall(page: Page, methodName: 'encrypt' | 'decrypt', ca
     pause.evaluate((deferred, key) => deferred[key](), outcome);
 }
 
+async function failNextFileRead(page: Page) {
+  await page.evaluate(() => {
+    File.prototype.arrayBuffer = () => {
+      File.prototype.arrayBuffer = Blob.prototype.arrayBuffer;
+      return Promise.reject(new Error('the file is not readable'));
+    };
+  });
+}
+
 async function pickFile(page: Page, buttonName: string, buffer: Buffer) {
   const fileChooser = page.waitForEvent('filechooser');
   await pressControl(page, buttonName);
@@ -162,6 +171,11 @@ export const tours: Tour[] = [
     options: { scenario: 'fresh' },
     skipsUnlock: true,
     async visitStates({ page, t, captureState }) {
+      await pressControl(page, /backup/i);
+      await failNextFileRead(page);
+      await pickFile(page, t('backup.restore.pick.submit'), FROZEN_BACKUP);
+      await captureState('unreadable');
+      await pressControl(page, t('common.back'));
       await pressControl(page, /backup/i);
       await openFrozenBackup(page, t);
       await captureState('review');

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBackgroundTimeout } from '../../../components/hooks/useBackgroundTimeout';
 import { presentToast } from '../../../components/overlays/toast';
 import { useServices } from '../../../platform/ServicesContext';
 import { isBackupError } from '../../../services/backup/BackupError';
@@ -47,6 +48,12 @@ export function useRestore(getCurrentData?: () => RootState): Restore {
   const [step, setStep] = useState<RestoreStep>({ name: 'pick' });
   const [pickedPath, setPickedPath] = useState<string>();
   useTemporaryFile(pickedPath);
+  // Outside Settings no lock covers an opened backup, and whoever restores it chooses the PIN.
+  useBackgroundTimeout(() => {
+    if (!getCurrentData && step.name === 'review' && percent === null) {
+      setStep({ name: 'pick' });
+    }
+  });
 
   function rejectFile(error: unknown): void {
     services.haptics.triggerFeedback('error');
