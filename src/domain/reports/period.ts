@@ -2,7 +2,7 @@ import { listRecordMonths } from '../collection';
 import { getMonth, getYear, listYearMonths, type IsoDate, type Month } from '../dates';
 import type { Profile } from '../records';
 import type { StoredData } from '../storedData';
-import { getDeclarationDueDate } from '../tax/declaration';
+import { isFilingSeason } from '../tax/declaration';
 
 export const REPORT_UNITS = ['month', 'year'] as const;
 
@@ -44,9 +44,8 @@ export function getFirstReportMonth(sources: ReportSources): Month {
 /** Returns the previous year during the filing season if that year has data, and otherwise the current year. */
 export function getInitialReportYear(sources: ReportSources): number {
   const currentYear = getYear(sources.today);
-  const isFilingSeason = sources.today <= getDeclarationDueDate(currentYear - 1);
   const hasPreviousYearData = listDataMonths(sources).some(
     month => getYear(month) === currentYear - 1,
   );
-  return isFilingSeason && hasPreviousYearData ? currentYear - 1 : currentYear;
+  return isFilingSeason(sources.today) && hasPreviousYearData ? currentYear - 1 : currentYear;
 }

@@ -6,7 +6,21 @@ describe('listRevenueChanges', () => {
   const sale = { date: '2026-03-05', grossValue: 100_00 };
 
   test('a new sale adds its gross value', () => {
-    expect(listRevenueChanges(sale, undefined)).toEqual([{ month: '2026-03', amount: 100_00 }]);
+    expect(listRevenueChanges(sale, undefined)).toMatchObject([
+      { month: '2026-03', amount: 100_00 },
+    ]);
+  });
+
+  test('a deletion removes the gross value', () => {
+    expect(listRevenueChanges(undefined, sale)).toMatchObject([
+      { month: '2026-03', amount: -100_00 },
+    ]);
+  });
+
+  test('a decrease belongs to the previous version of the sale', () => {
+    const editedSale = { ...sale, grossValue: 10_00, activity: 'service' };
+
+    expect(listRevenueChanges(editedSale, sale)[0].sale).toBe(sale);
   });
 
   test('another day of the same month changes nothing', () => {
@@ -14,13 +28,13 @@ describe('listRevenueChanges', () => {
   });
 
   test('another gross value changes the month by the difference', () => {
-    expect(listRevenueChanges({ ...sale, grossValue: 10_00 }, sale)).toEqual([
+    expect(listRevenueChanges({ ...sale, grossValue: 10_00 }, sale)).toMatchObject([
       { month: '2026-03', amount: -90_00 },
     ]);
   });
 
   test('a move to another month changes both months', () => {
-    expect(listRevenueChanges({ ...sale, date: '2026-04-05' }, sale)).toEqual([
+    expect(listRevenueChanges({ ...sale, date: '2026-04-05' }, sale)).toMatchObject([
       { month: '2026-04', amount: 100_00 },
       { month: '2026-03', amount: -100_00 },
     ]);

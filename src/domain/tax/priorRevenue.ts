@@ -23,33 +23,54 @@ export function listRevenueCategories(
   );
 }
 
-/** Lists the months of `year` that have ended since the opening. */
-export function listEndedMonths(year: number, openingDate: IsoDate, today: IsoDate): Month[] {
+/** Lists the months of `year` that have ended since the opening. There are none without `openingDate`. */
+export function listEndedMonths(
+  year: number,
+  openingDate: IsoDate | undefined,
+  today: IsoDate,
+): Month[] {
   return listYearMonths(year).filter(
-    month => month >= getMonth(openingDate) && month < getMonth(today),
+    month => openingDate && month >= getMonth(openingDate) && month < getMonth(today),
   );
 }
 
-/** A month whose total the owner entered as zero is not empty. */
-export function isEmptyMonth(sources: RevenueSources, month: Month): boolean {
-  return getMonthRecords(sources.sales, month).length === 0 && !sources.priorRevenue[month];
+/** Lists the ended months with no sale and no total. A total of zero states that the month had no revenue. */
+export function listEmptyMonths(
+  sources: RevenueSources,
+  year: number,
+  openingDate: IsoDate | undefined,
+  today: IsoDate,
+): Month[] {
+  return listEndedMonths(year, openingDate, today).filter(
+    month => getMonthRecords(sources.sales, month).length === 0 && !sources.priorRevenue[month],
+  );
 }
 
-type SaleRevenue = Pick<Sale, 'date' | 'grossValue'>;
+type SaleRevenue = Pick<Sale, 'date' | 'grossValue' | 'activity' | 'hasInvoice'>;
 
-/** Lists the months whose revenue changes when `sale` is added or replaces `previousSale`. */
+interface RevenueChange {
+  month: Month;
+  amount: Cents;
+  /** The version of the sale that `amount` belongs to: the new one for an increase, the previous one for a decrease. */
+  sale: SaleRevenue;
+}
+
+/** Lists the months whose revenue changes when `sale` replaces `previousSale`. An addition or a deletion lacks one of them. */
 export function listRevenueChanges(
-  sale: SaleRevenue,
+  sale: SaleRevenue | undefined,
   previousSale: SaleRevenue | undefined,
-): { month: Month; amount: Cents }[] {
-  const amountByMonth = new Map([[getMonth(sale.date), sale.grossValue]]);
-  if (previousSale) {
-    const month = getMonth(previousSale.date);
-    amountByMonth.set(month, (amountByMonth.get(month) ?? 0) - previousSale.grossValue);
+): RevenueChange[] {
+  const increase = sale && { month: getMonth(sale.date), amount: sale.grossValue, sale };
+  const decrease = previousSale && {
+    month: getMonth(previousSale.date),
+    amount: -previousSale.grossValue,
+    sale: previousSale,
+  };
+  if (!increase || increase.month !== decrease?.month) {
+    return [increase, decrease].filter(change => change !== undefined);
   }
-  return [...amountByMonth]
-    .map(([month, amount]) => ({ month, amount }))
-    .filter(({ amount }) => amount !== 0);
+  const amount = increase.amount + decrease.amount;
+  return amount === 0 ? [] : [{ ...(amount > 0 ? increase : decrease), amount }];
 }
 
 /**

@@ -97,7 +97,7 @@ export const limits = {
   question: {
     title: {
       increase: 'O total de {{month}} já inclui esta venda?',
-      decrease: 'Esta venda saiu do total de {{month}}?',
+      decrease: 'Esta venda foi descontada do total de {{month}}?',
     },
     message: {
       increase:

@@ -128,6 +128,20 @@ describe('prior revenue', () => {
     await expectCardText(/R\$ 1\.200,00of/);
   });
 
+  test('lowering a sale that used up the total returns the difference to it', async () => {
+    await renderApp({
+      sales: [buildSale({ date: '2026-03-10', grossValue: 200_00 })],
+      priorRevenue: buildPriorRevenueByMonth({ '2026-03': 0 }),
+    });
+    await pressControl(/^Fone sem fio/);
+
+    await fillField('Total sale value', '20,00');
+    await pressControl('Save sale');
+    await pressControl('Yes, put it back');
+
+    await expectCardText(/R\$ 200,00of/);
+  });
+
   test('dismissing the question keeps the form', async () => {
     await submitSaleIntoMarch();
 

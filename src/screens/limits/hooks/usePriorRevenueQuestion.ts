@@ -13,9 +13,10 @@ import { priorRevenueSaved } from '../../../state/slices/priorRevenue';
 /**
  * Returns a function that asks, for each month with a prior total whose revenue the sale changes, whether that
  * total covers the sale. It resolves the actions to commit with the sale, or null when a question is dismissed.
+ * `input` is undefined for a deletion.
  */
 export function usePriorRevenueQuestion(): (
-  input: SaleInput,
+  input: SaleInput | undefined,
   previousSale: Sale | undefined,
 ) => Promise<UnknownAction[] | null> {
   const { t } = useTranslation();
@@ -25,10 +26,11 @@ export function usePriorRevenueQuestion(): (
 
   return async (input, previousSale) => {
     const actions: UnknownAction[] = [];
-    for (const { month, amount } of listRevenueChanges(input, previousSale)) {
+    for (const { month, amount, sale } of listRevenueChanges(input, previousSale)) {
       const entry = priorRevenue[month];
       const total = entry ? sumBreakdown(entry.revenue) : 0;
-      if (!entry || total === 0) {
+      // A total of zero includes no sale, but it can be what subtracting this sale left.
+      if (!entry || (total === 0 && amount > 0)) {
         continue;
       }
       const direction = amount > 0 ? 'increase' : 'decrease';
@@ -46,7 +48,7 @@ export function usePriorRevenueQuestion(): (
         return null;
       }
       if (answer === 'confirmed') {
-        actions.push(priorRevenueSaved([subtractFromPriorRevenue(entry, amount, input)]));
+        actions.push(priorRevenueSaved([subtractFromPriorRevenue(entry, amount, sale)]));
       }
     }
     return actions;
