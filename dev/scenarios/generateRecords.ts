@@ -106,7 +106,9 @@ export function generateRecords(
     const withdrawalAmount = Math.floor((undrawnProfit * WITHDRAWN_SHARE) / 10_00) * 10_00;
 
     if (remainingCount % EXPENSE_INTERVAL === 1) {
-      expenses.push(generateExpense(business, date, random));
+      const expense = generateExpense(business, date, random);
+      expenses.push(expense);
+      undrawnProfit -= expense.amount;
     } else if (remainingCount % WITHDRAWAL_INTERVAL === 11 && withdrawalAmount > 0) {
       withdrawals.push({
         id: generateId(),
