@@ -2,9 +2,10 @@ import { getMonthRecords } from '../collection';
 import { getYear, listYearMonths, type Month } from '../dates';
 import { applyBasisPoints, sumBy, type Cents } from '../money';
 import type { Activity } from '../records';
-import { getAnnualCeiling, getStatutoryCeiling, prorateCeiling } from '../tax/ceiling';
+import { countCeilingMonths, getYearLimits, type YearLimits } from '../tax/ceiling';
 import { listDasRows, type DasRow } from '../tax/das';
 import { computeLimitProgress, type LimitProgress } from '../tax/limitProgress';
+import { listEmptyMonths } from '../tax/priorRevenue';
 import {
   computeMeiRevenue,
   sumBreakdown,
@@ -56,8 +57,10 @@ export interface MeiAnnualReport extends RevenueReport {
   grossRevenue: Cents;
   exemptShare: Cents;
   months: MonthRevenue[];
+  /** The ended months whose revenue is unknown. They count as zero. */
+  emptyMonths: Month[];
   /** Null without an opening date and for a year before it. */
-  ceiling: (LimitProgress & { isProrated: boolean; statutoryLimit: Cents }) | null;
+  ceiling: (LimitProgress & YearLimits & { isProrated: boolean }) | null;
   dasRows: DasRow[];
   dasPaidTotal: Cents;
 }
@@ -118,12 +121,11 @@ function computeCeiling(
   if (!profile.openingDate || year < getYear(profile.openingDate)) {
     return null;
   }
-  const annualCeiling = getAnnualCeiling(profile, year);
-  const limit = prorateCeiling(annualCeiling, profile.openingDate, year);
+  const { limit, statutoryLimit } = getYearLimits(profile, profile.openingDate, year);
   return {
     ...computeLimitProgress(revenue, limit),
-    isProrated: limit !== annualCeiling,
-    statutoryLimit: prorateCeiling(getStatutoryCeiling(year), profile.openingDate, year),
+    statutoryLimit,
+    isProrated: countCeilingMonths(profile.openingDate, year) < 12,
   };
 }
 
@@ -146,6 +148,7 @@ export function computeMeiAnnualReport(sources: ReportSources, year: number): Me
     grossRevenue: goods.amount + services.amount,
     exemptShare: goods.exemptShare + services.exemptShare,
     months: months.map(month => computeMonthRevenue(sources, month)),
+    emptyMonths: listEmptyMonths(sources, year, sources.profile.openingDate, sources.today),
     ceiling: computeCeiling(sources, year, revenue.total),
     dasRows,
     dasPaidTotal: sumBy(dasRows, row => (row.status === 'paid' ? (row.amount ?? 0) : 0)),

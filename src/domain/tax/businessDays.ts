@@ -43,6 +43,7 @@ function isHoliday(date: IsoDate): boolean {
   );
 }
 
+/** Banks do not serve the public on this day, so a federal tax due on it is paid the day before (PGFN notice, December 2019). */
 function getLastWeekday(year: number): IsoDate {
   let date = `${year}-12-31`;
   while (isWeekend(toLocalNoon(date))) {

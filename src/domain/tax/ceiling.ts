@@ -50,3 +50,20 @@ export function prorateCeiling(annualCeiling: Cents, openingDate: IsoDate, year:
   // The law states the monthly figure rounded to a cent, so 12 times that figure is not the annual ceiling.
   return monthCount === 12 ? annualCeiling : Math.round(annualCeiling / 12) * monthCount;
 }
+
+export interface YearLimits {
+  limit: Cents;
+  /** What `limit` would be without the owner's edit. */
+  statutoryLimit: Cents;
+}
+
+export function getYearLimits(
+  profile: Pick<Profile, 'annualCeilingByYear'>,
+  openingDate: IsoDate,
+  year: number,
+): YearLimits {
+  return {
+    limit: prorateCeiling(getAnnualCeiling(profile, year), openingDate, year),
+    statutoryLimit: prorateCeiling(getStatutoryCeiling(year), openingDate, year),
+  };
+}

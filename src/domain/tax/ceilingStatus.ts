@@ -1,5 +1,6 @@
 import { buildMonth, type Month } from '../dates';
 import { sumBy, type Cents } from '../money';
+import type { YearLimits } from './ceiling';
 import { computeLimitProgress, type LimitProgress } from './limitProgress';
 import type { MeiRevenue } from './revenue';
 import { YEARS_WITHOUT_EXCESS_EXIT } from './tables';
@@ -13,14 +14,12 @@ type ToleratedExcessOutcome = 'exitNextYear' | 'taxOnly';
  */
 type ExcessOutcome = ToleratedExcessOutcome | 'retroactiveExit' | 'uncertain' | 'withinLaw';
 
-export interface CeilingStatus extends LimitProgress {
+export interface CeilingStatus extends LimitProgress, YearLimits {
   year: number;
   /** The revenue of January through December. It sums to `used`. */
   months: readonly { month: Month; revenue: Cents }[];
   /** The part of `used` dated before the opening. */
   beforeOpening: Cents;
-  /** What `limit` would be without the owner's edit. */
-  statutoryLimit: Cents;
   /** The largest revenue that does not make the exit retroactive. */
   toleranceLimit: Cents;
   /** Null up to the limit. */
@@ -48,7 +47,7 @@ function getExcessOutcome(revenue: Cents, limit: Cents, year: number): ExcessOut
 /** `monthRevenues` holds January through December of `year`. */
 export function computeCeilingStatus(
   year: number,
-  { limit, statutoryLimit }: Pick<CeilingStatus, 'limit' | 'statutoryLimit'>,
+  { limit, statutoryLimit }: YearLimits,
   monthRevenues: readonly Pick<MeiRevenue, 'total' | 'beforeOpening'>[],
 ): CeilingStatus {
   const used = sumBy(monthRevenues, revenue => revenue.total);

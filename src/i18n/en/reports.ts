@@ -12,6 +12,8 @@ export const reports: Translations['reports'] = {
   generating: 'Creating the PDF…',
   saved: 'PDF saved',
   missingTaxId: '**Add your {{name}}**',
+  fillEmptyMonths_one: '**Fill in the blank month**',
+  fillEmptyMonths_other: '**Fill in {{count}} blank months**',
   noViewer: {
     title: 'No app on this phone opens PDFs',
     message: 'Share or save the PDF to print it from another device.',

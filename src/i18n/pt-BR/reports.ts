@@ -10,6 +10,8 @@ export const reports = {
   generating: 'Gerando o PDF…',
   saved: 'PDF salvo',
   missingTaxId: '**Informe seu {{name}}**',
+  fillEmptyMonths_one: '**Preencher o mês em branco**',
+  fillEmptyMonths_other: '**Preencher {{count}} meses em branco**',
   noViewer: {
     title: 'Nenhum app abre PDF neste celular',
     message: 'Envie ou salve o PDF para imprimir em outro aparelho.',

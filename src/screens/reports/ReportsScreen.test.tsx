@@ -87,3 +87,12 @@ test('asks for a missing taxpayer number', async () => {
 
   expect(screen.getByRole('button', { name: /Add your CPF/ })).toBeOnTheScreen();
 });
+
+test('leads from an annual summary with blank months to their totals', async () => {
+  await openReports({ profile: { openingDate: '2026-08-03' } });
+
+  await pressControl('Annual', 'radio');
+  await pressControl(/Fill in 2 blank months/);
+
+  expect(await screen.findByLabelText('September')).toBeOnTheScreen();
+});

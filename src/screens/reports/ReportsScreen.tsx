@@ -19,6 +19,7 @@ import { buildReport } from '../../services/reports/report';
 import { useAppSelector } from '../../state/hooks';
 import { selectReportSources } from '../../state/selectors/reports';
 import { SPACING } from '../../theme/spacing';
+import { EmptyMonthsNotice } from './components/EmptyMonthsNotice';
 import { MissingTaxIdNotice } from './components/MissingTaxIdNotice';
 import { ReportPreview } from './components/ReportPreview';
 import { useReportDelivery } from './hooks/useReportDelivery';
@@ -76,6 +77,7 @@ export function ReportsScreen(): ReactNode {
           />
         )}
         <MissingTaxIdNotice profile={sources.profile} />
+        {unit === 'year' && sources.profile.mode === 'MEI' && <EmptyMonthsNotice year={year} />}
         <ReportPreview html={report.html} isGenerating={runningAction !== null} />
       </View>
       <Footer>

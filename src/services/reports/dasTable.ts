@@ -35,7 +35,7 @@ export function renderDasTable({ dasRows, dasPaidTotal }: MeiAnnualReport): Html
   return [
     renderSectionTitle('Pagamentos do DAS (R$)'),
     renderColumnTable(
-      ['Mês', 'Vence em', 'Situação'],
+      ['Mês', 'Vencimento', 'Situação'],
       ['Valor'],
       [dasRows.map(renderDasRow), totalRow],
     ),

@@ -35,6 +35,13 @@ test('lists prior revenue in its month', () => {
   expect(buildReportText({ priorRevenue }, YEAR_2026)).toContain('Fevereiro 0,00 700,00 700,00');
 });
 
+test('marks the ended months that have no sale and no total', () => {
+  const text = buildReportText(DATA_AROUND_OPENING, YEAR_2026);
+
+  expect(text).toContain('Há 2 meses sem registro');
+  expect(text.match(/\w+(?= † 0,00)/g)).toEqual(['Agosto', 'Setembro']);
+});
+
 test('shows the excess over the limit', () => {
   expect(buildReportText({ sales: [buildSale({ grossValue: 90_000_00 })] }, YEAR_2026)).toContain(
     'Acima do limite R$ 9.000,00',

@@ -30,6 +30,14 @@ import {
   renderSectionTitle,
 } from './parts';
 
+function renderEmptyMonthsNotice({ hasRecords, emptyMonths }: MeiAnnualReport): HtmlValue {
+  if (!hasRecords || emptyMonths.length === 0) {
+    return false;
+  }
+  const months = emptyMonths.length === 1 ? '1 mês' : `${emptyMonths.length} meses`;
+  return renderNotice(`Há ${months} sem registro (†). Confira antes de declarar.`);
+}
+
 function renderDeclarationRows(label: string, { amount, split }: DeclarationFigure): HtmlValue {
   return [
     renderFigureRow(label, formatCents(amount), 'total'),
@@ -55,9 +63,13 @@ function renderDeclaration(report: MeiAnnualReport, year: number): HtmlValue {
 }
 
 function renderMonths(report: MeiAnnualReport): HtmlValue {
-  const rows = report.months.map(({ month, goods, services, total }) =>
-    renderColumnRow(formatMonthName(month), [goods, services, total].map(renderRevenueCell)),
-  );
+  const rows = report.months.map(({ month, goods, services, total }) => {
+    const marker = report.emptyMonths.includes(month) ? '\u00A0†' : '';
+    return renderColumnRow(
+      formatMonthName(month) + marker,
+      [goods, services, total].map(renderRevenueCell),
+    );
+  });
   const totals = [report.goods.split.total, report.services.split.total, report.declaredTotal];
   return [
     renderSectionTitle('Receita mês a mês (R$)'),
@@ -76,6 +88,7 @@ function renderRevenueNotes(report: MeiAnnualReport): HtmlValue {
     ...report.months.flatMap(month => [month.goods, month.services]),
   ];
   return renderNotes([
+    report.emptyMonths.length > 0 && '† Mês sem venda registrada e sem total informado.',
     ...listRevenueNotes(report, revenues),
     splits.some(split => split.total < 0) &&
       'Uma receita que fecha o ano negativa entra na declaração como R$ 0,00.',
@@ -151,6 +164,7 @@ export function renderMeiAnnual(sources: ReportSources, year: number): ReportCon
     pages: [
       [
         renderEmptyNotice(report),
+        renderEmptyMonthsNotice(report),
         renderDeclaration(report, year),
         renderMonths(report),
         renderRevenueNotes(report),

@@ -4,7 +4,7 @@ import { getMonthRecords } from '../../domain/collection';
 import { getYear, listYearMonths, type IsoDate, type Month } from '../../domain/dates';
 import type { Cents } from '../../domain/money';
 import type { PriorRevenue, Refund, Sale } from '../../domain/records';
-import { getAnnualCeiling, getStatutoryCeiling, prorateCeiling } from '../../domain/tax/ceiling';
+import { getYearLimits } from '../../domain/tax/ceiling';
 import { computeCeilingOutlook, type CeilingOutlook } from '../../domain/tax/ceilingOutlook';
 import { computeCeilingStatus, type CeilingStatus } from '../../domain/tax/ceilingStatus';
 import { computeDarf, type Darf } from '../../domain/tax/darf';
@@ -49,8 +49,7 @@ export function selectCeilingStatus(state: RootState, year: number): CeilingStat
       openingDate,
     ),
   );
-  const limit = prorateCeiling(getAnnualCeiling(profile, year), openingDate, year);
-  const statutoryLimit = prorateCeiling(getStatutoryCeiling(year), openingDate, year);
+  const { limit, statutoryLimit } = getYearLimits(profile, openingDate, year);
   return getCeilingStatus(year, limit, statutoryLimit, ...monthRevenues);
 }
 
