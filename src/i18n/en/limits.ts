@@ -92,6 +92,8 @@ export const limits: Translations['limits'] = {
     splitMonth: 'Split {{month}}',
     hasSales: 'Only what is missing beyond the {{amount}} recorded.',
     noSales: 'I sold nothing in the blank months',
+    currentMonth:
+      '{{month}} appears here once it ends. If any of its sales are missing, record them now or come back later to enter their total.',
     total: 'Total entered',
     save: 'Save totals',
     saved: 'Totals saved',

@@ -11,9 +11,12 @@ import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
 import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
+import { getYear } from '../../domain/dates';
+import { useDateFormat } from '../../i18n/useDateFormat';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectPriorRevenueMonths } from '../../state/selectors/priorRevenue';
 import { selectProfile } from '../../state/selectors/profile';
+import { selectCurrentMonth } from '../../state/selectors/session';
 import { priorRevenueRemoved, priorRevenueSaved } from '../../state/slices/priorRevenue';
 import { commitActions } from '../../state/thunks/commit';
 import type { ScreenProps } from '../routes';
@@ -33,9 +36,11 @@ import {
 export function PriorRevenueScreen({ route, navigation }: ScreenProps<'PriorRevenue'>): ReactNode {
   const { year } = route.params;
   const { t } = useTranslation();
+  const { formatDate } = useDateFormat();
   const dispatch = useAppDispatch();
   const reportSave = useSaveFeedback();
   const months = useAppSelector(state => selectPriorRevenueMonths(state, year), shallowEqual);
+  const currentMonth = useAppSelector(selectCurrentMonth);
   const salesByMonth = useAppSelector(state => state.sales.byMonth);
   const priorRevenue = useAppSelector(state => state.priorRevenue);
   const activities = listFormActivities(useAppSelector(selectProfile).activities, priorRevenue);
@@ -119,6 +124,13 @@ export function PriorRevenueScreen({ route, navigation }: ScreenProps<'PriorReve
             />
           )}
         </Card>
+        {year === getYear(currentMonth) && (
+          <Notice
+            tone="neutral"
+            icon="timer-sand"
+            message={t('limits.prior.currentMonth', { month: formatDate(currentMonth, 'month') })}
+          />
+        )}
       </ScrollBody>
     </StackScreen>
   );

@@ -60,6 +60,7 @@ export function CeilingOverview({
 }: CeilingYearProps & { openingDate: IsoDate }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useDateFormat();
+  const hasEndedWithinLimit = !outlook && !status.excessOutcome;
   const monthCount = countCeilingMonths(openingDate, status.year);
 
   return (
@@ -69,7 +70,7 @@ export function CeilingOverview({
           size="large"
           title={t('limits.ceiling.revenue')}
           progress={status}
-          tone={getCeilingTone(status)}
+          tone={hasEndedWithinLimit ? 'green' : getCeilingTone(status)}
           elapsedFraction={outlook?.elapsedFraction}
         >
           {monthCount < 12 && (
