@@ -14,9 +14,9 @@ export const alerts: Translations['alerts'] = {
   },
   bodies: {
     ceiling80: 'See how much you can still sell this year.',
-    ceiling100: 'See what changes above it.',
+    ceiling100: 'See what happens now.',
     exempt80: 'See what is left and the month’s exemption.',
-    exempt100: 'See where the month’s exemption stands.',
+    exempt100: 'See whether any tax is due.',
     taxDue: 'See the tax estimate and its due date.',
     dasDue: 'Already paid? Mark it in the DAS guide.',
   },

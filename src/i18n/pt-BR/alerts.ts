@@ -3,7 +3,7 @@ export const alerts = {
   dismiss: 'Fechar aviso',
   titles: {
     ceiling80: 'Você já usou 80% do limite do MEI',
-    ceiling100: 'Você atingiu o limite do MEI de {{period}}',
+    ceiling100: 'Limite do MEI de {{period}} atingido',
     exempt80: 'Você já usou 80% do seu limite de {{period}}',
     exempt100: 'Você atingiu seu limite de {{period}}',
     taxDue: 'Pode haver Carnê-Leão de {{period}}',
@@ -11,10 +11,10 @@ export const alerts = {
     dasOverdue: 'O DAS de {{period}} venceu em {{date}}',
   },
   bodies: {
-    ceiling80: 'Veja quanto ainda dá para vender este ano.',
-    ceiling100: 'Veja o que muda acima dele.',
-    exempt80: 'Veja quanto falta e qual é a isenção do mês.',
-    exempt100: 'Veja como fica a isenção do mês.',
+    ceiling80: 'Veja quanto ainda dá para vender.',
+    ceiling100: 'Veja o que acontece agora.',
+    exempt80: 'Veja quanto falta e o que a lei isenta.',
+    exempt100: 'Veja se há imposto a pagar.',
     taxDue: 'Veja a estimativa do imposto e o prazo.',
     dasDue: 'Já pagou? Marque no Guia do DAS.',
   },
@@ -43,7 +43,7 @@ export const alerts = {
     },
     limit: {
       title: 'Ativar avisos de limite',
-      message: 'Receba uma notificação aos 80% e aos 100%.',
+      message: 'Avisamos aos 80% e aos 100%.',
     },
   },
   enabled: 'Notificações ativadas',

@@ -16,7 +16,7 @@ export const das = {
   summary_one: '1 pago · {{outstandingCount}} em aberto',
   summary_other: '{{count}} pagos · {{outstandingCount}} em aberto',
   totals: {
-    paid: 'Já pago de {{year}}',
+    paid: 'Pago pelos meses de {{year}}',
     outstanding: 'A pagar, sem multa e juros',
   },
   next: {
@@ -49,7 +49,7 @@ export const das = {
   amountNotice: {
     estimated: {
       title: 'O valor de {{year}} é uma estimativa',
-      message: 'Ele depende do novo salário mínimo. Confira na sua guia e toque para confirmar.',
+      message: 'Depende do novo salário mínimo. Veja na sua guia e toque para confirmar.',
     },
     unknown: {
       title: 'Não temos o valor de {{year}}',

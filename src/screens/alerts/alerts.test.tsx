@@ -14,7 +14,7 @@ import { launchApp, renderApp, unlockApp } from '../../../test/renderApp';
 import { seedStorage } from '../../../test/store';
 
 const LIMIT_TITLE = 'You have reached your limit for October';
-const DAS_TITLE = 'The DAS for September is due on 20 October';
+const DAS_TITLE = 'The DAS for September is due on 20 Oct';
 const UP_TO_DATE = { dasPayments: buildDasPayments('2025-03', '2026-08') };
 
 function createPermittedServices(options = {}) {

@@ -18,7 +18,7 @@ function formatPeriod(period: string, { language }: I18n): string {
 }
 
 function formatDueDate(dueDate: IsoDate, { language }: I18n): string {
-  return formatLocalizedDate(dueDate, 'dayMonth', language as Language);
+  return formatLocalizedDate(dueDate, 'numericDayMonth', language as Language);
 }
 
 function getAlertTitle({ kind, period }: Alert, today: IsoDate, i18n: I18n): string {

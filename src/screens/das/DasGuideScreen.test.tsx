@@ -40,6 +40,17 @@ test('a mid-year reset counts 12 outstanding and shows the past-due months as ov
   expect(screen.getAllByText('Overdue')).toHaveLength(8);
 });
 
+test('an overdue month that was paid on time mentions no fine', async () => {
+  await renderApp({ dasPayments: buildDasPayments('2025-03', '2026-07') });
+  await pressControl(/^DAS for August/);
+  await pressControl(/^August,/);
+  expect(await screen.findByText(/^A late slip/)).toBeOnTheScreen();
+
+  await pickDate(/^Payment date/, '2026-09-21');
+
+  expect(screen.queryByText(/^A late slip/)).toBeNull();
+});
+
 test("the header's amount applies to the unpaid months only", async () => {
   await openGuide();
 

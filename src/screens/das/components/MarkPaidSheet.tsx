@@ -36,7 +36,8 @@ export function MarkPaidSheet({ row, onClose }: DasMonthSheetProps): ReactNode {
     defaultValues: { amount: row.amount, paidOn: today, hasExpense: true },
     resolver: zodResolver(paymentSchema),
   });
-  const isScheduled = form.watch('paidOn') > today;
+  const paidOn = form.watch('paidOn');
+  const isScheduled = paidOn > today;
   const estimateHint = row.isEstimate ? t('das.payment.estimateHint') : undefined;
 
   const handleSave = form.handleSubmit(({ hasExpense, ...payment }) => {
@@ -52,7 +53,7 @@ export function MarkPaidSheet({ row, onClose }: DasMonthSheetProps): ReactNode {
         control={form.control}
         name="amount"
         label={t('das.payment.amount')}
-        hint={row.status === 'overdue' ? t('das.payment.overdueHint') : estimateHint}
+        hint={paidOn > row.dueDate ? t('das.payment.overdueHint') : estimateHint}
         isLast
       />
       <DateField
