@@ -18,6 +18,11 @@ export interface CollectionChanges<Item extends DatedRecord> {
 
 const NO_RECORDS: readonly never[] = [];
 
+/** `concat` copies whole arrays natively, where `flat` visits each element. */
+export function concatLists<Item>(lists: readonly (readonly Item[])[]): Item[] {
+  return ([] as Item[]).concat(...lists);
+}
+
 /** Returns the partition of `month`. The reference is stable until that month changes, so it is a valid memoization key. */
 export function getMonthRecords<Item extends DatedRecord>(
   collection: Collection<Item>,
@@ -35,16 +40,14 @@ export function listRecords<Item extends DatedRecord>(
   collection: Collection<Item>,
   months: readonly Month[] = listRecordMonths(collection),
 ): Item[] {
-  return months.flatMap(month => getMonthRecords(collection, month));
+  return concatLists(months.map(month => getMonthRecords(collection, month)));
 }
 
 /** Returns a copy sorted by descending date; within a date, the last inserted record comes first. */
 export function sortNewestFirst<Item extends DatedRecord>(records: readonly Item[]): Item[] {
   const recordsByDate = groupBy(records, record => record.date);
-  return [...recordsByDate.keys()]
-    .sort()
-    .flatMap(date => recordsByDate.get(date) ?? [])
-    .reverse();
+  const dates = [...recordsByDate.keys()].sort();
+  return concatLists(dates.map(date => recordsByDate.get(date) ?? [])).reverse();
 }
 
 export function groupBy<Item, Key>(
@@ -76,14 +79,19 @@ function mergeRecords<Item extends DatedRecord>(
   added: readonly Item[] = [],
   removed: readonly Item[] = [],
 ): Item[] {
-  const recordsById = new Map<string, Item>();
-  records.forEach(record => recordsById.set(record.id, record));
-  const addedIds = new Set(added.map(record => record.id));
-  removed
-    .filter(record => !addedIds.has(record.id))
-    .forEach(record => recordsById.delete(record.id));
-  added.forEach(record => recordsById.set(record.id, record));
-  return [...recordsById.values()];
+  const pendingById = new Map(added.map(record => [record.id, record]));
+  const removedIds = new Set(removed.map(record => record.id));
+  const merged: Item[] = [];
+  for (const record of records) {
+    const replacement = pendingById.get(record.id);
+    if (replacement) {
+      merged.push(replacement);
+      pendingById.delete(record.id);
+    } else if (!removedIds.has(record.id)) {
+      merged.push(record);
+    }
+  }
+  return merged.concat(Array.from(pendingById.values()));
 }
 
 /** Returns `collection` with `changes` applied. Unaffected partitions keep their references. */

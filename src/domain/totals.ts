@@ -41,14 +41,19 @@ export function computeTotals({
   expenses = [],
   withdrawals = [],
 }: Partial<RecordLists>): Totals {
+  // One loop, because a call per sale and field is slow without a JIT.
+  const saleSums = { grossValue: 0, cost: 0, fees: 0, shipping: 0, packaging: 0 };
+  for (const sale of sales) {
+    saleSums.grossValue += sale.grossValue;
+    saleSums.cost += computeCost(sale);
+    saleSums.fees += computeFee(sale);
+    saleSums.shipping += sale.shipping;
+    saleSums.packaging += sale.packaging;
+  }
   const missingCostSales = sales.filter(hasMissingCost);
   return {
+    ...saleSums,
     saleCount: sales.length,
-    grossValue: sumBy(sales, sale => sale.grossValue),
-    cost: sumBy(sales, computeCost),
-    fees: sumBy(sales, computeFee),
-    shipping: sumBy(sales, sale => sale.shipping),
-    packaging: sumBy(sales, sale => sale.packaging),
     missingCostCount: missingCostSales.length,
     missingCostProceeds: sumPositiveProceeds(missingCostSales, refunds),
     refunds: sumBy(refunds, refund => refund.amount),

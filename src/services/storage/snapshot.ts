@@ -32,12 +32,13 @@ export async function readSnapshot(secureStore: SecureStore): Promise<Snapshot> 
   const plaintexts = await secureStore.readRows(listLiveRowKeys(index));
   const partitions: Partitions = new Map(Object.entries(inlineValues));
   for (const [name, [, rowCount]] of Object.entries(index)) {
-    partitions.set(name, decodeJson(concatBytes(plaintexts.splice(0, rowCount))));
+    const rows = plaintexts.splice(0, rowCount);
+    partitions.set(name, decodeJson(rows.reduce((joined, row) => concatBytes([joined, row]))));
   }
   return { partitions, index };
 }
 
-function hasChanges(previous: Partitions, next: Partitions): boolean {
+export function hasChanges(previous: Partitions, next: Partitions): boolean {
   return (
     previous.size !== next.size ||
     Array.from(next.keys()).some(name => previous.get(name) !== next.get(name))
@@ -45,7 +46,7 @@ function hasChanges(previous: Partitions, next: Partitions): boolean {
 }
 
 /**
- * Writes the partitions whose reference differs from `previous`, and returns `previous` when there is no change.
+ * Writes the partitions whose reference differs from `previous`.
  * Row keys include `commitId` and the manifest goes last, so an interrupted write leaves `previous` intact.
  */
 export async function writeSnapshot(
@@ -54,10 +55,6 @@ export async function writeSnapshot(
   partitions: Partitions,
   commitId: string,
 ): Promise<Snapshot> {
-  if (!hasChanges(previous.partitions, partitions)) {
-    return previous;
-  }
-
   const index: PartitionIndex = {};
   const inlineValues: Manifest['inlineValues'] = {};
   const rows: Row[] = [];
@@ -80,6 +77,14 @@ export async function writeSnapshot(
 
   await secureStore.writeRows([...rows, buildManifestRow({ partitions: index, inlineValues })]);
   return { partitions, index };
+}
+
+/** Lists the rows of `previous` that `next` no longer references. */
+export function listReplacedRowKeys(previous: Snapshot, next: Snapshot): string[] {
+  return Object.keys(previous.index).flatMap(name => {
+    const location = previous.index[name];
+    return location && location !== next.index[name] ? listRowKeys(name, location) : [];
+  });
 }
 
 export async function removeUnreferencedRows(

@@ -2,7 +2,13 @@ import type { StoredData } from '../../domain/storedData';
 import { generateId } from '../ids';
 import { splitIntoPartitions } from './partitions';
 import type { SecureStore } from './secureStore';
-import { removeUnreferencedRows, writeSnapshot, type Snapshot } from './snapshot';
+import {
+  hasChanges,
+  listReplacedRowKeys,
+  removeUnreferencedRows,
+  writeSnapshot,
+  type Snapshot,
+} from './snapshot';
 
 const COMMIT_ID_LENGTH = 8;
 
@@ -24,6 +30,8 @@ export function createStorageEngine(
 ): StorageEngine {
   let snapshot = loadedSnapshot;
   let stagedData: StoredData | null = null;
+  /** True until the first commit, and after a failed write or cleanup. */
+  let mayHaveOrphanRows = true;
   let isClosed = false;
   let queue: Promise<unknown> = Promise.resolve();
 
@@ -37,17 +45,28 @@ export function createStorageEngine(
     if (isClosed) {
       throw new Error('the storage engine accepts no write after replace or erase');
     }
+    const partitions = splitIntoPartitions(data);
+    if (!hasChanges(snapshot.partitions, partitions)) {
+      return;
+    }
+
     const previous = snapshot;
+    const needsScan = mayHaveOrphanRows;
+    mayHaveOrphanRows = true;
     snapshot = await writeSnapshot(
       secureStore,
       previous,
-      splitIntoPartitions(data),
+      partitions,
       generateId().slice(0, COMMIT_ID_LENGTH),
     );
-    if (snapshot !== previous) {
-      // The data is committed. If the cleanup fails, the next commit repeats it.
-      await Promise.allSettled([removeUnreferencedRows(secureStore, snapshot)]);
-    }
+
+    // The data is committed, whether or not the cleanup succeeds.
+    const [cleanup] = await Promise.allSettled([
+      needsScan
+        ? removeUnreferencedRows(secureStore, snapshot)
+        : secureStore.removeRows(listReplacedRowKeys(previous, snapshot)),
+    ]);
+    mayHaveOrphanRows = cleanup.status === 'rejected';
   }
 
   function closeEngine(): void {

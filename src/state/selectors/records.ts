@@ -72,7 +72,7 @@ export function selectFirstMonth(state: RootState): Month {
   return selectLedgerMonths(state)[0] ?? selectCurrentMonth(state);
 }
 
-const groupRefundsBySaleId = weakMapMemoize((refunds: Collection<Refund>) =>
+export const groupRefundsBySaleId = weakMapMemoize((refunds: Collection<Refund>) =>
   groupBy(listRecords(refunds), refund => refund.saleId),
 );
 

@@ -1,11 +1,11 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { getMonthRecords, listRecordMonths, type Collection } from '../../domain/collection';
+import { listRecords, sortNewestFirst, type Collection } from '../../domain/collection';
 import { sumBy } from '../../domain/money';
 import type { Sale } from '../../domain/records';
 import { hasMissingCost } from '../../domain/sale';
 import { normalizeText } from '../../domain/text';
 import type { RootState } from '../rootReducer';
-import { getSortedPartition, listNewestRecords } from './records';
+import { listNewestRecords } from './records';
 
 const RECENT_SALE_COUNT = 4;
 /** The number of newest sales from which products are suggested. */
@@ -66,8 +66,5 @@ export function createSaleMatcher(query: string): (sale: Sale) => boolean {
 
 /** Searches every month, ignoring case and accents. The result is newest first. */
 export function searchSales(sales: Collection<Sale>, query: string): Sale[] {
-  const matchesQuery = createSaleMatcher(query);
-  return listRecordMonths(sales)
-    .reverse()
-    .flatMap(month => getSortedPartition(getMonthRecords(sales, month)).filter(matchesQuery));
+  return sortNewestFirst(listRecords(sales).filter(createSaleMatcher(query)));
 }

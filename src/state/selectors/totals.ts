@@ -5,7 +5,7 @@ import { getMonth, listYearMonths, type IsoDate, type Month } from '../../domain
 import type { Expense, Refund, Sale, Withdrawal } from '../../domain/records';
 import type { Ledger } from '../../domain/storedData';
 import { computeTotals, sumTotals, type RecordLists, type Totals } from '../../domain/totals';
-import { selectSaleRefunds } from './records';
+import { groupRefundsBySaleId } from './records';
 
 const combinePartitions = weakMapMemoize(
   (
@@ -61,8 +61,10 @@ export function computeSalesTotals(
   ledger: Pick<Ledger, 'refunds'>,
   sales: readonly Sale[],
 ): Totals {
-  return computeTotals({
-    sales,
-    refunds: sales.flatMap(sale => selectSaleRefunds(ledger, sale.id)),
-  });
+  const refundsBySaleId = groupRefundsBySaleId(ledger.refunds);
+  const refunds: Refund[] = [];
+  for (const sale of sales) {
+    refundsBySaleId.get(sale.id)?.forEach(refund => refunds.push(refund));
+  }
+  return computeTotals({ sales, refunds });
 }
