@@ -54,6 +54,8 @@ const TESTS_FOR_BOTH_PLATFORMS = [
 ];
 
 module.exports = {
+  // The default leaves one core idle, which halves the speed on two cores.
+  maxWorkers: '100%',
   testTimeout: 120_000,
   projects: [
     {

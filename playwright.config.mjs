@@ -21,12 +21,13 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   fullyParallel: true,
-  workers: 2,
+  workers: 3,
   reporter: 'list',
   use: {
     baseURL: `http://127.0.0.1:${PORT}`,
     actionTimeout: 20_000,
     viewport: { width: 390, height: 844 },
+    contextOptions: { reducedMotion: 'reduce' },
     timezoneId: 'America/Sao_Paulo',
     launchOptions: {
       executablePath: findChromium(),

@@ -28,7 +28,7 @@ async function createFileUrl({ path, mimeType }: OutgoingFile): Promise<string> 
   return URL.createObjectURL(new Blob([await fileSystem.readBytes(path)], { type: mimeType }));
 }
 
-async function deliverFile(file: OutgoingFile, target: 'download' | 'tab'): Promise<void> {
+async function openOrDownloadFile(file: OutgoingFile, target: 'download' | 'tab'): Promise<void> {
   const html = printableHtmlByPath.get(file.path);
   if (html) {
     printHtml(html);
@@ -62,12 +62,12 @@ export const documents: Documents = {
     return { path, name: file.name };
   },
   async viewFile(file) {
-    await deliverFile(file, 'tab');
+    await openOrDownloadFile(file, 'tab');
     return 'opened';
   },
   async saveFile(file) {
-    await deliverFile(file, 'download');
+    await openOrDownloadFile(file, 'download');
     return 'saved';
   },
-  shareFile: file => deliverFile(file, 'download'),
+  shareFile: file => openOrDownloadFile(file, 'download'),
 };

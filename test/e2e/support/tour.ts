@@ -34,7 +34,8 @@ export function listTours(): Tour[] {
   );
 }
 
-const ANIMATION_MS = 600;
+/** Long enough for a toast to finish fading in. */
+const SETTLE_MS = 350;
 
 export async function runTour(
   page: Page,
@@ -47,7 +48,7 @@ export async function runTour(
     page,
     t: createI18n(options.language).t,
     async captureState(name) {
-      await page.waitForTimeout(ANIMATION_MS);
+      await page.waitForTimeout(SETTLE_MS);
       await onState(`${tour.name}-${name}`);
     },
   });
