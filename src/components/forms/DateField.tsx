@@ -35,7 +35,9 @@ export function DateField<Values extends FieldValues>({
   const { formatDate, formatShortDay } = useDateFormat();
   const { value, error, onChange } = useField<Values, IsoDate>(binding);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const valueText = value ? formatDate(value, 'long') : t('common.chooseDate');
+  const formatValue = (): string =>
+    variant === 'chip' ? formatShortDay(value, today) : formatDate(value, 'long');
+  const valueText = value ? formatValue() : t('common.chooseDate');
   const accessibilityLabel = `${label}: ${valueText}`;
   const openPicker = (): void => setIsPickerOpen(true);
 
@@ -49,7 +51,7 @@ export function DateField<Values extends FieldValues>({
       {variant === 'chip' ? (
         <Chip
           icon="calendar-blank-outline"
-          label={formatShortDay(value, today)}
+          label={valueText}
           accessibilityLabel={accessibilityLabel}
           onPress={openPicker}
         />

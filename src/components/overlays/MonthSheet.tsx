@@ -56,7 +56,7 @@ export function MonthSheet({
             style={[styles.cell, option === month && styles.selectedCell]}
           >
             <Text variant="label" color={option === month ? 'onPrimary' : 'text'}>
-              {capitalizeText(formatDate(option, 'shortMonth'))}
+              {capitalizeText(formatDate(option, 'month'))}
             </Text>
           </Touchable>
         ))}
@@ -65,11 +65,11 @@ export function MonthSheet({
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, hasLargeText }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   cell: {
-    width: '25%',
-    minHeight: 56,
+    width: hasLargeText ? '50%' : '33.3%',
+    minHeight: 52,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.button,
