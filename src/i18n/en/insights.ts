@@ -28,6 +28,7 @@ export const insights: Translations['insights'] = {
     label: 'margin',
     profit: 'Of every R$\u00A0100 sold, **R$\u00A0{{reais, integer}}** is profit.',
     loss: 'For every R$\u00A0100 sold, you **lose R$\u00A0{{reais, integer}}**.',
+    beforeExpenses: 'That is before {{amount}} of other expenses.',
     excluded_one: 'The sale without a cost is left out.',
     excluded_other: 'The {{count, integer}} sales without a cost are left out.',
   },

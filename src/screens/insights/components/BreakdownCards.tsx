@@ -6,7 +6,7 @@ import type { Period } from '../../../domain/periods';
 import type { Totals } from '../../../domain/totals';
 import { useAppSelector } from '../../../state/hooks';
 import { selectChannelNames } from '../../../state/selectors/channels';
-import { selectProfitBreakdown } from '../../../state/selectors/insights';
+import { selectComparison, selectProfitBreakdown } from '../../../state/selectors/insights';
 import { useStackNavigation } from '../../routes';
 import { usePeriodName } from '../hooks/usePeriodName';
 import { buildRankings, RANKING_KINDS } from '../rankings';
@@ -21,6 +21,7 @@ export function BreakdownCards({ period }: { period: Period }): ReactNode {
   const navigation = useStackNavigation();
   const periodName = usePeriodName(period);
   const breakdown = useAppSelector(state => selectProfitBreakdown(state, period));
+  const { otherExpenses } = useAppSelector(state => selectComparison(state, period).current);
   const channelNames = useAppSelector(selectChannelNames);
   const rankings = useMemo(
     () => buildRankings(breakdown, channelNames, t),
@@ -52,6 +53,7 @@ export function BreakdownCards({ period }: { period: Period }): ReactNode {
       <MarginCard
         totals={breakdown.knownCostTotals}
         missingCostCount={breakdown.missingCost.sales.length}
+        otherExpenses={otherExpenses}
         periodName={periodName}
         onPress={() =>
           setSelection({ title: t('insights.margin.title'), totals: breakdown.knownCostTotals })

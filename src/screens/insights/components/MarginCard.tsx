@@ -6,8 +6,9 @@ import { RichText } from '../../../components/ui/RichText';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
 import { computeMargin } from '../../../domain/insights';
-import { formatInteger } from '../../../domain/money';
+import { formatInteger, type Cents } from '../../../domain/money';
 import type { Totals } from '../../../domain/totals';
+import { formatMoney } from '../../../i18n/formatters';
 import { SPACING } from '../../../theme/spacing';
 import { createStyles } from '../../../theme/theme';
 import { buildRevenueSegments } from '../revenueSegments';
@@ -21,6 +22,7 @@ interface MarginCardProps {
   /** The totals of the sales whose cost is known. */
   totals: Totals;
   missingCostCount: number;
+  otherExpenses: Cents;
   periodName: string;
   onPress(): void;
 }
@@ -28,6 +30,7 @@ interface MarginCardProps {
 export function MarginCard({
   totals,
   missingCostCount,
+  otherExpenses,
   periodName,
   onPress,
 }: MarginCardProps): ReactNode {
@@ -43,6 +46,8 @@ export function MarginCard({
     t(percent < 0 ? 'insights.margin.loss' : 'insights.margin.profit', {
       reais: Math.abs(percent),
     }),
+    otherExpenses > 0 &&
+      t('insights.margin.beforeExpenses', { amount: formatMoney(otherExpenses) }),
     missingCostCount > 0 && t('insights.margin.excluded', { count: missingCostCount }),
   ];
 

@@ -45,12 +45,14 @@ export function ProfitTrend({ period, color }: ProfitTrendProps): ReactNode {
     t('insights.trend.through', { date: formatDate(date, dateStyles.legend) });
   const legendItems: LegendItem[] = [
     { label: describeDate(selectedPoint.date), value: selectedPoint.profit, color },
-    {
+  ];
+  if (selectedPoint.previousProfit !== null) {
+    legendItems.push({
       label: describeDate(selectedPoint.previousDate),
       value: selectedPoint.previousProfit,
       color: 'neutralFill',
-    },
-  ];
+    });
+  }
 
   return (
     <>
