@@ -53,9 +53,7 @@ const anySale = fc
     hasInvoice: fc.boolean(),
     payerType: fc.constantFrom(undefined, 'company'),
   })
-  .map(({ fee, ...fields }) => buildSale({ ...fields, ...fee }))
-  // The import reads the empty cost of a service as zero.
-  .filter(sale => sale.activity !== 'service' || sale.unitCost !== null);
+  .map(({ fee, ...fields }) => buildSale({ ...fields, ...fee }));
 
 function exportAndParse(sales) {
   const chunks = generateRecordsCsv('sales', sales, { channelNames: CHANNEL_NAMES });

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '../../../components/hooks/useAsyncAction';
+import { useSaveFeedback } from '../../../components/hooks/useSaveFeedback';
 import { presentToast } from '../../../components/overlays/toast';
 import type { FileAction } from '../../../components/ui/FileActions';
 import { useServices } from '../../../platform/ServicesContext';
@@ -21,6 +22,7 @@ export function useExportDelivery(writeFile: AppThunk<Promise<OutgoingFile>>): E
   const { documents, haptics } = useServices();
   const store = useAppStore();
   const navigation = useStackNavigation();
+  const reportSave = useSaveFeedback();
   const [lastAction, setLastAction] = useState<FileAction | null>(null);
 
   async function runFileAction(action: FileAction): Promise<void> {
@@ -32,8 +34,7 @@ export function useExportDelivery(writeFile: AppThunk<Promise<OutgoingFile>>): E
     if (action === 'share') {
       await documents.shareFile(file);
     } else if ((await documents.saveFile(file)) === 'saved') {
-      haptics.triggerFeedback('success');
-      presentToast('success', { title: t('csvExport.saved') });
+      reportSave(true, t('csvExport.saved'));
     }
   }
 
