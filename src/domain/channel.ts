@@ -1,5 +1,6 @@
 import { applyBasisPoints, type Cents } from './money';
-import type { Channel, Sale } from './records';
+import type { Channel } from './records';
+import type { Fee } from './sale';
 import { normalizeText } from './text';
 
 export type ChannelInput = Omit<Channel, 'id' | 'isDeleted'>;
@@ -41,10 +42,7 @@ export function computeChannelFee(
 }
 
 /** Returns the fee fields of a sale of `grossValue` on `channel`. A fee with a fixed part is an amount. */
-export function getChannelFee(
-  channel: Channel,
-  grossValue: Cents,
-): Pick<Sale, 'feeType' | 'feeValue'> {
+export function getChannelFee(channel: Channel, grossValue: Cents): Fee {
   return channel.fixedFee > 0
     ? { feeType: 'amount', feeValue: computeChannelFee(channel, grossValue) }
     : { feeType: 'percent', feeValue: channel.feeBasisPoints };

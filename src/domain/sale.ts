@@ -1,4 +1,4 @@
-import { applyBasisPoints, type Cents } from './money';
+import { applyBasisPoints, FULL_BASIS_POINTS, type Cents } from './money';
 import type { Sale } from './records';
 
 /** The fields of a sale that determine its profit. */
@@ -10,10 +10,29 @@ export type SaleAmounts = Pick<
 /** A sale without its generated and derived fields. */
 export type SaleInput = Omit<Sale, 'id' | 'netProfit' | 'createdAt' | 'updatedAt'>;
 
-export function computeFee(sale: Pick<Sale, 'grossValue' | 'feeType' | 'feeValue'>): Cents {
+export type Fee = Pick<Sale, 'feeType' | 'feeValue'>;
+
+export const NO_FEE: Fee = { feeType: 'percent', feeValue: 0 };
+
+export function computeFee(sale: Fee & Pick<Sale, 'grossValue'>): Cents {
   return sale.feeType === 'amount'
     ? sale.feeValue
     : applyBasisPoints(sale.grossValue, sale.feeValue);
+}
+
+/** Returns the fee of `sale` as `feeType`. A percent is rounded to a basis point and is never negative. */
+export function convertFee(sale: SaleAmounts, feeType: Fee['feeType']): Fee {
+  const amount = computeFee(sale);
+  if (feeType === 'amount') {
+    return { feeType, feeValue: amount };
+  }
+  return amount > 0 && sale.grossValue > 0
+    ? { feeType, feeValue: Math.round((amount * FULL_BASIS_POINTS) / sale.grossValue) }
+    : NO_FEE;
+}
+
+export function computeUnitPrice(sale: Pick<Sale, 'grossValue' | 'quantity'>): Cents {
+  return Math.round(sale.grossValue / sale.quantity);
 }
 
 export function hasMissingCost(sale: Pick<Sale, 'unitCost'>): boolean {

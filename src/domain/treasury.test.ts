@@ -11,7 +11,7 @@ import { shiftDate } from './dates';
 import { sumAmounts, sumBy } from './money';
 import { buildRefundExpense } from './refund';
 import { computeProfit, computeTotals } from './totals';
-import { computeTreasury } from './treasury';
+import { computeTreasury, isCoveredByEarlierMonths } from './treasury';
 
 const sale = buildSale({
   grossValue: 200_00,
@@ -138,3 +138,18 @@ describe('for any records', () => {
     );
   });
 });
+
+test.each([
+  [0, 160_00, true],
+  [0, 160_01, false],
+  [90_00, 70_00, true],
+  [90_00, 70_01, false],
+])(
+  'with 60,00 of profit, 100,00 left earlier and %i withdrawn, a further %i is covered: %s',
+  (withdrawals, withdrawalAmount, expected) => {
+    const month = computeTreasury({ ...computeTotals({ sales: [sale] }), withdrawals });
+    const earlier = computeTreasury(computeTotals({ sales: [buildSale({ grossValue: 100_00 })] }));
+
+    expect(isCoveredByEarlierMonths(month, earlier, withdrawalAmount)).toBe(expected);
+  },
+);

@@ -18,6 +18,17 @@ export interface Treasury {
   shortfall: Cents;
 }
 
+/** Returns whether what `earlier` months left free covers the shortfall of `month` after a further `withdrawalAmount`. */
+export function isCoveredByEarlierMonths(
+  month: Treasury,
+  earlier: Treasury,
+  withdrawalAmount: Cents = 0,
+): boolean {
+  return (
+    withdrawalAmount + month.shortfall <= month.withdrawableAmount + earlier.withdrawableAmount
+  );
+}
+
 export function computeTreasury(totals: Totals): Treasury {
   const netRevenue = computeNetRevenue(totals);
   const restockReserve = computeNetCost(totals) + totals.missingCostProceeds;

@@ -6,14 +6,15 @@ import type {
 } from '@react-navigation/native-stack';
 import type { IsoDate, Month } from '../domain/dates';
 import type { ExpenseCategory } from '../domain/records';
+import type { Product } from '../domain/repeatSale';
 import type { SaleInput } from '../domain/sale';
 import type { RecordKind } from '../domain/storedData';
 
 export type TabRoutes = {
   Dashboard: undefined;
   Sales: { month: Month } | undefined;
-  Expenses: undefined;
-  Treasury: undefined;
+  Expenses: { date: IsoDate } | undefined;
+  Treasury: { month: Month } | undefined;
 };
 
 export interface RecordFormParams {
@@ -22,6 +23,8 @@ export interface RecordFormParams {
   recordId?: string;
   /** Initial values of a new sale. */
   saleDraft?: Partial<SaleInput>;
+  /** What a new sale sells. Its total and fee follow the quantity. */
+  product?: Product;
   /** The initial category of a new expense. */
   category?: ExpenseCategory;
   /** The sale to which a new refund is linked. */

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentRef, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../theme/spacing';
 import { CHIP_HEIGHT } from './Chip';
@@ -7,14 +7,16 @@ interface ChipRowProps {
   children: ReactNode;
   /** `scroll` runs to the edges of a parent padded by `SPACING.lg`. */
   variant?: 'scroll' | 'wrap';
+  scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
 }
 
-export function ChipRow({ children, variant = 'scroll' }: ChipRowProps): ReactNode {
+export function ChipRow({ children, variant = 'scroll', scrollRef }: ChipRowProps): ReactNode {
   if (variant === 'wrap') {
     return <View style={[styles.row, styles.wrap]}>{children}</View>;
   }
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -24,8 +24,10 @@ export const expenses: Translations['expenses'] = {
   deleteMessage: '“{{description}}”, for {{amount}}, is removed from your expenses.',
   form: {
     amount: 'Expense amount',
-    noteExample: 'E.g. Fuel for deliveries',
+    noteExample: 'E.g. Internet bill',
     category: 'Category',
+    materialNote:
+      '**Bought materials?** If they are in the unit cost of your services, do not enter them here again.',
     stockNote: '**Bought stock?** Do not enter it here: it belongs in each sale’s cost per unit.',
   },
 };

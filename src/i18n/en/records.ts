@@ -3,6 +3,7 @@ import type { Translations } from '../pt-BR';
 export const records: Translations['records'] = {
   kind: 'Record type',
   repeatSale: 'A sale instead? Repeat a recent one',
+  savedInMonth: 'Recorded in {{month}}.',
   sales: {
     name: 'Sale',
     addTitle: 'New sale',

@@ -42,8 +42,14 @@ export const refunds: Translations['refunds'] = {
     unlinkSale: 'Unlink the sale',
     type: 'Refund type',
     typeHint: {
-      return: 'The customer received it and asked for the money back.',
-      cancellation: 'The sale was called off before delivery.',
+      goods: {
+        return: 'The customer received it and asked for the money back.',
+        cancellation: 'The sale was called off before delivery.',
+      },
+      service: {
+        return: 'You did the work and gave the money back.',
+        cancellation: 'The service was called off before it was done.',
+      },
     },
     amount: 'Refund amount',
     reason: 'Reason (optional)',
@@ -53,6 +59,9 @@ export const refunds: Translations['refunds'] = {
       changedMind: 'Changed their mind',
       wrongItem: 'Wrong item',
       notDelivered: 'Not delivered',
+      notPerformed: 'I could not do it',
+      dissatisfied: 'Unhappy customer',
+      overcharged: 'Overcharged',
     },
     classification: 'What kind of sale was it?',
     classificationHint: 'This puts the refund on the right line of your reports.',

@@ -29,6 +29,7 @@ export const treasury: Translations['treasury'] = {
   cameBack: 'This much came back in refunds',
   shortfall: 'Reserve shortfall {{amount}}',
   shortfallNote: 'The period’s sales do not cover restock, bills and what was withdrawn.',
+  coveredShortfallNote: 'Only this month falls short: what earlier months left covers it.',
   earlierFree: 'Earlier months left {{amount}} free.',
   earlierShortfall: 'Earlier months fell {{amount}} short.',
   netRevenue: 'Sales less refunds',
@@ -52,7 +53,8 @@ export const treasury: Translations['treasury'] = {
   overLimit: {
     title: 'Withdraw more than is free?',
     message: 'In {{month}}, {{amount}} is free.',
-    warning: 'Anything beyond what is free comes out of the restock and bills money.',
+    covered: 'That covers the difference.',
+    warning: 'The rest comes out of the restock and bills money.',
     confirm: 'Withdraw anyway',
     cancel: 'Change the amount',
   },

@@ -1,6 +1,6 @@
 export const channels = {
   title: 'Canais e taxas',
-  subtitle: 'Onde você vende e quanto cada um cobra',
+  subtitle: 'Onde você vende e quanto paga',
   add: 'Adicionar canal',
   save: 'Salvar canal',
   saved: 'Canal salvo',

@@ -22,8 +22,10 @@ export const expenses = {
   deleteMessage: '“{{description}}”, de {{amount}}, sai das suas despesas.',
   form: {
     amount: 'Valor da despesa',
-    noteExample: 'Ex.: Gasolina das entregas',
+    noteExample: 'Ex.: Conta de internet',
     category: 'Categoria',
+    materialNote:
+      '**Comprou material?** Se ele já entra no custo por unidade dos serviços, não lance aqui de novo.',
     stockNote:
       '**Comprou mercadoria?** Não lance aqui: ela entra no custo por unidade de cada venda.',
   },

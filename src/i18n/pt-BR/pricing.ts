@@ -1,6 +1,6 @@
 export const pricing = {
   title: 'Calcular preço',
-  subtitle: 'Quanto cobrar para sobrar o que você quer',
+  subtitle: 'Quanto cobrar para ter lucro',
   unitCost: 'Custo do produto',
   margin: 'Sua margem (%)',
   enterCost: 'Comece pelo custo',

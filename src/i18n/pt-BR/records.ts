@@ -1,6 +1,7 @@
 export const records = {
   kind: 'Tipo de registro',
   repeatSale: 'Era uma venda? Repita uma recente',
+  savedInMonth: 'Lançada em {{month}}.',
   sales: {
     name: 'Venda',
     addTitle: 'Nova venda',

@@ -10,7 +10,7 @@ export const refunds = {
     refunded: 'Devolvido',
     count_one: '{{count}} vez em {{year}}',
     count_other: '{{count, integer}} vezes em {{year}}',
-    recovered: 'De volta',
+    recovered: 'Recuperado',
     recoveredCaption: 'Estoque e taxas',
   },
   empty: {
@@ -40,8 +40,14 @@ export const refunds = {
     unlinkSale: 'Desvincular venda',
     type: 'Tipo de devolução',
     typeHint: {
-      return: 'O cliente recebeu e pediu o dinheiro de volta.',
-      cancellation: 'A venda foi desfeita antes da entrega.',
+      goods: {
+        return: 'O cliente recebeu e pediu o dinheiro de volta.',
+        cancellation: 'A venda foi desfeita antes da entrega.',
+      },
+      service: {
+        return: 'Você fez o serviço e devolveu o dinheiro.',
+        cancellation: 'O serviço foi cancelado antes de ser feito.',
+      },
     },
     amount: 'Valor devolvido',
     reason: 'Motivo (opcional)',
@@ -51,6 +57,9 @@ export const refunds = {
       changedMind: 'Cliente desistiu',
       wrongItem: 'Produto errado',
       notDelivered: 'Não foi entregue',
+      notPerformed: 'Não pude atender',
+      dissatisfied: 'Cliente não gostou',
+      overcharged: 'Cobrei a mais',
     },
     classification: 'Como foi a venda?',
     classificationHint: 'Para descontar na linha certa dos relatórios.',
@@ -68,7 +77,7 @@ export const refunds = {
     provisionalSaleProfit: 'Lucro provisório fica em',
     errors: {
       aboveSale: 'Desta venda, dá para devolver até {{amount}}.',
-      beforeSale: 'A data não pode ser antes da venda ({{date}}).',
+      beforeSale: 'A data não pode ser anterior à da venda ({{date}}).',
       aboveRecoverable: 'Desta venda, dá para recuperar até {{amount}}.',
     },
   },

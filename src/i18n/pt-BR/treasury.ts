@@ -27,6 +27,7 @@ export const treasury = {
   cameBack: 'Esse valor voltou com devoluções',
   shortfall: 'Faltam {{amount}} nas reservas',
   shortfallNote: 'As vendas do período não cobrem o estoque, as contas e o que já foi retirado.',
+  coveredShortfallNote: 'A falta é só neste mês: o que sobrou dos anteriores cobre a diferença.',
   earlierFree: 'Os meses anteriores deixaram {{amount}} livres.',
   earlierShortfall: 'Nos meses anteriores faltaram {{amount}}.',
   netRevenue: 'Vendas menos devoluções',
@@ -50,7 +51,8 @@ export const treasury = {
   overLimit: {
     title: 'Retirar mais do que está livre?',
     message: 'Em {{month}}, o valor livre é {{amount}}.',
-    warning: 'O que passar do que está livre sai do dinheiro do estoque e das contas.',
+    covered: 'A diferença sai dessa sobra.',
+    warning: 'O resto sai do dinheiro do estoque e das contas.',
     confirm: 'Retirar mesmo assim',
     cancel: 'Mudar o valor',
   },

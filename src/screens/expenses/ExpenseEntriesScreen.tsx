@@ -85,7 +85,10 @@ export function ExpenseEntriesScreen({
             icon={icon}
             title={t('expenses.noEntries.title')}
             message={t('expenses.noEntries.message', { period: periodName })}
-            action={{ label: t('expenses.add'), onPress: openForm }}
+            action={{
+              label: t(category === 'refunds' ? 'refunds.add' : 'expenses.add'),
+              onPress: openForm,
+            }}
           />
         }
         renderTitle={(month, records) => <MonthTitle month={month} records={records} />}

@@ -1,5 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, openTab, pressControl, pressInSheet, submitForm } from '../../../test/actions';
+import {
+  fillField,
+  openTab,
+  pickDate,
+  pressControl,
+  pressInSheet,
+  submitForm,
+} from '../../../test/actions';
 import { buildExpense, buildRefund, buildSale } from '../../../test/builders';
 import { renderApp } from '../../../test/renderApp';
 
@@ -40,6 +47,24 @@ test('shows an edited expense in its entries', async () => {
   await submitForm('Save expense');
 
   expect(screen.getByRole('button', { name: 'Internet, 14 October, R$ 99,90' })).toBeOnTheScreen();
+});
+
+test('follows an expense that moves to another year', async () => {
+  await openExpenseForm();
+
+  await pickDate(/^Date:/, '2025-12-30');
+  await submitForm('Save expense');
+
+  expect(screen.getByRole('button', { name: /^Internet, 30 December/ })).toBeOnTheScreen();
+});
+
+test('names the month of an expense saved outside the current one', async () => {
+  await openExpenseForm();
+
+  await pickDate(/^Date:/, '2026-09-30');
+  await submitForm('Save expense');
+
+  expect(screen.getByText('Recorded in September 2026.')).toBeOnTheScreen();
 });
 
 test('deletes an expense from its form', async () => {

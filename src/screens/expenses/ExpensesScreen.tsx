@@ -1,10 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { TabScreen } from '../../components/layout/TabScreen';
 import { SectionTitle } from '../../components/lists/SectionTitle';
 import { Notice } from '../../components/ui/Notice';
-import type { IsoDate } from '../../domain/dates';
 import { useAppSelector } from '../../state/hooks';
 import {
   selectExpensesByPeriod,
@@ -13,17 +13,18 @@ import {
 } from '../../state/selectors/expenses';
 import { selectToday } from '../../state/selectors/session';
 import { RefundsLink } from '../refunds/components/RefundsLink';
-import { useStackNavigation } from '../routes';
+import { useStackNavigation, type TabRoutes } from '../routes';
 import { DayStepper } from './components/DayStepper';
 import { ExpenseTable } from './components/ExpenseTable';
 
-export function ExpensesScreen(): ReactNode {
+export function ExpensesScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabRoutes, 'Expenses'>): ReactNode {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
+  const stackNavigation = useStackNavigation();
   const today = useAppSelector(selectToday);
-  /** Null follows today, also past midnight. */
-  const [selectedDate, setSelectedDate] = useState<IsoDate | null>(null);
-  const date = selectedDate ?? today;
+  const date = route.params?.date ?? today;
   const expenseRows = useAppSelector(state => selectExpenseTable(state, date));
   const deductionRows = useAppSelector(state => selectSaleDeductionTable(state, date));
   const isYearEmpty = useAppSelector(
@@ -36,7 +37,9 @@ export function ExpensesScreen(): ReactNode {
         <DayStepper
           date={date}
           today={today}
-          onChange={nextDate => setSelectedDate(nextDate === today ? null : nextDate)}
+          onChange={nextDate =>
+            navigation.setParams({ date: nextDate === today ? undefined : nextDate })
+          }
         />
         {isYearEmpty && (
           <Notice
@@ -44,12 +47,12 @@ export function ExpensesScreen(): ReactNode {
             icon="plus-circle-outline"
             title={t('expenses.add')}
             message={t('expenses.emptyYear')}
-            onPress={() => navigation.navigate('RecordForm', { kind: 'expenses' })}
+            onPress={() => stackNavigation.navigate('RecordForm', { kind: 'expenses' })}
           />
         )}
         <ExpenseTable
           rows={expenseRows}
-          onRowPress={category => navigation.navigate('ExpenseEntries', { category, date })}
+          onRowPress={category => stackNavigation.navigate('ExpenseEntries', { category, date })}
         />
         <SectionTitle title={t('expenses.deductedInSales')} />
         <ExpenseTable rows={deductionRows} />

@@ -3,10 +3,12 @@ import {
   fillField,
   findSheet,
   openTab,
+  pickDate,
   pressAndroidBack,
   pressControl,
   pressInSheet,
   requestRowDeletion,
+  submitForm,
 } from '../../../test/actions';
 import { buildRefund, buildSale, type DataOverrides } from '../../../test/builders';
 import { renderApp } from '../../../test/renderApp';
@@ -45,6 +47,21 @@ test('shows only the sales of the chosen month', async () => {
 
   expect(await screen.findByText('Caneca')).toBeOnTheScreen();
   expect(screen.queryByText('Fone sem fio')).toBeNull();
+});
+
+test.each([
+  ['2026-03-02', 'March 2026'],
+  ['2026-10-13', 'October 2026'],
+])('moves to the month of a sale saved on %s', async (date, monthName) => {
+  await openSales({ sales: [buildSale({ date: '2026-09-02' })] });
+  await pressControl('Previous month');
+
+  await pressControl('Add');
+  await fillField('Total sale value', '50,00');
+  await pickDate(/^Date:/, date);
+  await submitForm('Save sale');
+
+  expect(await screen.findByRole('button', { name: monthName })).toBeOnTheScreen();
 });
 
 test('searches every month, ignoring case and accents', async () => {
@@ -119,4 +136,21 @@ test('shows what a refunded sale earned after its refund', async () => {
   expect(
     screen.getByRole('button', { name: /Refunded, R\$ 100,00, Profit R\$ 35,00/ }),
   ).toBeOnTheScreen();
+});
+
+test('marks a sale that was cancelled in full', async () => {
+  const sale = buildSale();
+  const refund = buildRefund({ saleId: sale.id, type: 'cancellation', amount: sale.grossValue });
+  await openSales({ sales: [sale], refunds: [refund] });
+
+  expect(screen.getByText(/· Cancelled$/)).toBeOnTheScreen();
+});
+
+test('marks a service paid by a company in CPF mode', async () => {
+  await openSales({
+    profile: { mode: 'CPF' },
+    sales: [buildSale({ activity: 'service', payerType: 'company' })],
+  });
+
+  expect(screen.getByText('Service · Company')).toBeOnTheScreen();
 });

@@ -66,7 +66,9 @@ export function SalesScreen({
           month={month}
           firstMonth={firstMonth}
           lastMonth={currentMonth}
-          onChange={nextMonth => navigation.setParams({ month: nextMonth })}
+          onChange={nextMonth =>
+            navigation.setParams({ month: nextMonth === currentMonth ? undefined : nextMonth })
+          }
         />
       ) : (
         <SearchBox

@@ -9,7 +9,7 @@ import {
 import type { IsoDate } from '../../domain/dates';
 import { formatBasisPoints, type Cents } from '../../domain/money';
 import { ACTIVITIES, MAX_QUANTITY, type Activity, type Sale } from '../../domain/records';
-import type { SaleAmounts, SaleInput } from '../../domain/sale';
+import type { Fee, SaleAmounts, SaleInput } from '../../domain/sale';
 
 export interface SaleFormValues {
   date: IsoDate;
@@ -33,10 +33,7 @@ export interface SaleFormValues {
 export function toFeeValues({
   feeType,
   feeValue,
-}: Pick<Sale, 'feeType' | 'feeValue'>): Pick<
-  SaleFormValues,
-  'feeType' | 'feePercent' | 'feeAmount'
-> {
+}: Fee): Pick<SaleFormValues, 'feeType' | 'feePercent' | 'feeAmount'> {
   return {
     feeType,
     feePercent: feeType === 'percent' && feeValue !== 0 ? formatBasisPoints(feeValue) : '',

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import {
   fillField,
   openTab,
+  pickDate,
   pressControl,
   pressInSheet,
   requestRowDeletion,
@@ -60,6 +61,27 @@ test('shows the shortfall after a confirmed withdrawal above the free amount', a
 
   expect(await screen.findByText('Reserve shortfall R$ 30,00')).toBeOnTheScreen();
   expect(getFreeCard()).toHaveTextContent(/withdrawR\$ 0,00/);
+});
+
+test('does not ask again when only the note of such a withdrawal changes', async () => {
+  await openTreasury({ withdrawals: [buildWithdrawal({ amount: 500_00, note: 'Mercado' })] });
+
+  await pressControl(/^Mercado/);
+  await fillField('Note (optional)', 'Aluguel');
+  await submitForm('Save withdrawal');
+
+  expect(screen.getByText('Aluguel')).toBeOnTheScreen();
+});
+
+test('lists a withdrawal saved in an earlier month', async () => {
+  await openTreasury();
+
+  await pressControl('Register withdrawal');
+  await fillField('Withdrawal amount', '20,00');
+  await pickDate(/^Date:/, '2026-09-20');
+  await submitForm('Save withdrawal');
+
+  expect(await screen.findByText('20 September')).toBeOnTheScreen();
 });
 
 test('keeps the form when that confirmation is declined', async () => {

@@ -1,3 +1,4 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
@@ -8,7 +9,6 @@ import { IconButton } from '../../components/ui/IconButton';
 import { Notice } from '../../components/ui/Notice';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { groupBy, listRecords, sortNewestFirst } from '../../domain/collection';
-import type { Month } from '../../domain/dates';
 import { computeTreasury } from '../../domain/treasury';
 import { formatMoney } from '../../i18n/formatters';
 import { useAppSelector } from '../../state/hooks';
@@ -20,20 +20,23 @@ import {
   type TreasuryPeriod,
 } from '../../state/selectors/treasury';
 import { MissingCostNotice } from '../import/components/MissingCostNotice';
+import { LedgerPeriodStepper } from '../records/components/LedgerPeriodStepper';
+import type { TabRoutes } from '../routes';
 import { AllocationCard } from './components/AllocationCard';
 import { CalculationSheet } from './components/CalculationSheet';
-import { LedgerPeriodStepper } from '../records/components/LedgerPeriodStepper';
 import { ReserveCards } from './components/ReserveCards';
 import { WithdrawableCard } from './components/WithdrawableCard';
 import { WithdrawalRow } from './components/WithdrawalRow';
 
-export function TreasuryScreen(): ReactNode {
+export function TreasuryScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabRoutes, 'Treasury'>): ReactNode {
   const { t } = useTranslation();
   const currentMonth = useAppSelector(selectCurrentMonth);
   const [period, setPeriod] = useState<TreasuryPeriod>('month');
-  const [selectedMonth, setSelectedMonth] = useState<Month | null>(null);
   const [isCalculationOpen, setIsCalculationOpen] = useState(false);
-  const month = selectedMonth ?? currentMonth;
+  const month = route.params?.month ?? currentMonth;
 
   const months = useAppSelector(state => selectPeriodMonths(state, period, month), shallowEqual);
   const totals = useAppSelector(state => selectTotalsOfMonths(state, months));
@@ -68,7 +71,13 @@ export function TreasuryScreen(): ReactNode {
   const header = (
     <>
       {period !== 'all' && (
-        <LedgerPeriodStepper unit={period} month={month} onChange={setSelectedMonth} />
+        <LedgerPeriodStepper
+          unit={period}
+          month={month}
+          onChange={nextMonth =>
+            navigation.setParams({ month: nextMonth === currentMonth ? undefined : nextMonth })
+          }
+        />
       )}
       <WithdrawableCard treasury={treasury} month={period === 'month' ? month : null} />
       <MissingCostNotice saleCount={totals.missingCostCount} />

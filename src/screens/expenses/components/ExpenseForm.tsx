@@ -1,14 +1,7 @@
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { FormProvider, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { AmountAndDateFields } from '../../../components/forms/AmountAndDateFields';
-import {
-  createPastDateSchema,
-  optionalTextSchema,
-  positiveMoneySchema,
-} from '../../../components/forms/fieldSchemas';
-import { TextField } from '../../../components/forms/TextField';
 import { CATEGORY_ICONS } from '../../../components/icons';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { Button } from '../../../components/ui/Button';
@@ -19,8 +12,11 @@ import { Notice } from '../../../components/ui/Notice';
 import { Text } from '../../../components/ui/Text';
 import { EXPENSE_CATEGORIES } from '../../../domain/records';
 import { useAppSelector } from '../../../state/hooks';
+import { selectProfile } from '../../../state/selectors/profile';
 import { selectToday } from '../../../state/selectors/session';
 import { saveExpense } from '../../../state/thunks/expenses';
+import { createAmountAndNoteSchema, toAmountAndNoteValues } from '../../records/amountAndNoteForm';
+import { AmountAndNoteCard } from '../../records/components/AmountAndNoteCard';
 import { DeleteRecordButton } from '../../records/components/DeleteRecordButton';
 import { RepeatSaleShortcut } from '../../records/components/RepeatSaleShortcut';
 import { useEditedRecord } from '../../records/hooks/useEditedRecord';
@@ -31,21 +27,16 @@ export function ExpenseForm(props: RecordFormProps): ReactNode {
   const { params, onSwitch } = props;
   const { t } = useTranslation();
   const today = useAppSelector(selectToday);
+  const { activities } = useAppSelector(selectProfile);
+  const isServiceOnly = activities.every(activity => activity === 'service');
   const expense = useEditedRecord('expenses', params.recordId);
   const confirmDeletion = useDeleteExpense();
 
   const { form, saveButtonProps } = useRecordForm(props, {
-    schema: z.object({
-      date: createPastDateSchema(today),
-      amount: positiveMoneySchema,
-      category: z.enum(EXPENSE_CATEGORIES),
-      note: optionalTextSchema,
-    }),
+    schema: createAmountAndNoteSchema(today).extend({ category: z.enum(EXPENSE_CATEGORIES) }),
     defaultValues: {
-      date: expense?.date ?? today,
-      amount: expense?.amount ?? null,
+      ...toAmountAndNoteValues(expense, today),
       category: expense?.category ?? params.category ?? 'other',
-      note: expense?.note ?? '',
     },
     prepareSave: async input => saveExpense(input, expense),
   });
@@ -53,22 +44,12 @@ export function ExpenseForm(props: RecordFormProps): ReactNode {
 
   return (
     <ScrollBody footer={<Button {...saveButtonProps} />}>
-      <Card>
-        <AmountAndDateFields
-          control={form.control}
-          name="amount"
-          dateName="date"
-          label={t('expenses.form.amount')}
-          today={today}
+      <FormProvider {...form}>
+        <AmountAndNoteCard
+          amountLabel={t('expenses.form.amount')}
+          notePlaceholder={t('expenses.form.noteExample')}
         />
-        <TextField
-          control={form.control}
-          name="note"
-          label={t('common.note')}
-          placeholder={t('expenses.form.noteExample')}
-          isLast
-        />
-      </Card>
+      </FormProvider>
       <Card>
         <Text role="heading" variant="heading">
           {t('expenses.form.category')}
@@ -90,7 +71,11 @@ export function ExpenseForm(props: RecordFormProps): ReactNode {
           ))}
         </ChipRow>
       </Card>
-      <Notice tone="blue" icon="package-variant-closed" message={t('expenses.form.stockNote')} />
+      <Notice
+        tone="blue"
+        icon="package-variant-closed"
+        message={t(isServiceOnly ? 'expenses.form.materialNote' : 'expenses.form.stockNote')}
+      />
       {expense ? (
         <DeleteRecordButton {...props} onDelete={() => confirmDeletion(expense)} />
       ) : (

@@ -19,7 +19,7 @@ export function PriceListCard({ priceList }: { priceList: PriceList }): ReactNod
     setSelectedQuote(null);
     navigation.navigate('RecordForm', {
       kind: 'sales',
-      saleDraft: { ...sale, channelId: channel.id },
+      product: { ...sale, channelId: channel.id },
     });
   }
 

@@ -16,7 +16,7 @@ export function RepeatSaleShortcut({ onSwitch }: Pick<RecordFormProps, 'onSwitch
   return (
     <>
       <SectionTitle title={t('records.repeatSale')} />
-      <ProductSuggestions query="" onSelect={saleDraft => onSwitch({ kind: 'sales', saleDraft })} />
+      <ProductSuggestions query="" onSelect={product => onSwitch({ kind: 'sales', product })} />
     </>
   );
 }

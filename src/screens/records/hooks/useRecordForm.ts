@@ -5,9 +5,13 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { useAsyncAction } from '../../../components/hooks/useAsyncAction';
 import { useSaveFeedback } from '../../../components/hooks/useSaveFeedback';
-import { useAppDispatch } from '../../../state/hooks';
+import { getMonth, type IsoDate } from '../../../domain/dates';
+import { useDateFormat } from '../../../i18n/useDateFormat';
+import { useAppDispatch, useAppSelector } from '../../../state/hooks';
+import { selectCurrentMonth } from '../../../state/selectors/session';
 import type { AppThunk } from '../../../state/store';
 import type { RecordFormParams } from '../../routes';
+import { useShowSavedRecord } from './useShowSavedRecord';
 
 /** What `RecordFormScreen` passes to the form of each record kind. */
 export interface RecordFormProps {
@@ -31,13 +35,16 @@ interface RecordForm<Values extends FieldValues, Input> {
   saveButtonProps: { label: string; isLoading: boolean; onPress(): void };
 }
 
-export function useRecordForm<Values extends FieldValues, Input>(
+export function useRecordForm<Values extends FieldValues, Input extends { date: IsoDate }>(
   { params, onDirtyChange, onClose }: RecordFormProps,
   { schema, defaultValues, prepareSave }: RecordFormOptions<Values, Input>,
 ): RecordForm<Values, Input> {
   const { t } = useTranslation();
+  const { formatDate } = useDateFormat();
+  const currentMonth = useAppSelector(selectCurrentMonth);
   const dispatch = useAppDispatch();
   const reportSave = useSaveFeedback();
+  const showSavedRecord = useShowSavedRecord();
   const form = useForm<Values, unknown, Input>({ defaultValues, resolver: zodResolver(schema) });
   const { isDirty } = form.formState;
   // The screen still takes taps during its closing animation.
@@ -49,8 +56,13 @@ export function useRecordForm<Values extends FieldValues, Input>(
     form.handleSubmit(async input => {
       const thunk = !isSavedRef.current && (await prepareSave(input));
       if (thunk) {
-        reportSave(await dispatch(thunk), t(`records.${params.kind}.saved`));
+        const monthNote =
+          getMonth(input.date) === currentMonth
+            ? undefined
+            : t('records.savedInMonth', { month: formatDate(input.date, 'monthYear') });
+        reportSave(await dispatch(thunk), t(`records.${params.kind}.saved`), monthNote);
         isSavedRef.current = true;
+        showSavedRecord(params.kind, input.date);
         onClose();
       }
     }),

@@ -6,13 +6,21 @@ import { Chip } from '../../../components/ui/Chip';
 import { ChipRow } from '../../../components/ui/ChipRow';
 import type { RefundFormValues } from '../refundForm';
 
-const COMMON_REASONS = ['defective', 'changedMind', 'wrongItem', 'notDelivered'] as const;
+const GOODS_REASONS = ['defective', 'changedMind', 'wrongItem', 'notDelivered'] as const;
+const SERVICE_REASONS = ['changedMind', 'notPerformed', 'dissatisfied', 'overcharged'] as const;
+
+interface ReasonFieldProps {
+  control: FormControl<RefundFormValues>;
+  isService: boolean;
+}
 
 /** The reason as free text, with common ones offered while it is empty. */
-export function ReasonField({ control }: { control: FormControl<RefundFormValues> }): ReactNode {
+export function ReasonField({ control, isService }: ReasonFieldProps): ReactNode {
   const { t } = useTranslation();
   const { onChange, ...field } = useField<RefundFormValues, string>({ control, name: 'reason' });
-  const suggestions = COMMON_REASONS.map(reason => t(`refunds.form.reasons.${reason}`));
+  const suggestions = (isService ? SERVICE_REASONS : GOODS_REASONS).map(reason =>
+    t(`refunds.form.reasons.${reason}`),
+  );
   return (
     <>
       <TextBox

@@ -42,7 +42,7 @@ export function RefundForm(props: RecordFormProps): ReactNode {
       />
       <RefundMainFields
         control={control}
-        saleDate={sale?.date}
+        sale={sale}
         maximumAmount={limits?.amount}
         onChange={updateDefaults}
       />

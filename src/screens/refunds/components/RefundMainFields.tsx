@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AmountAndDateFields } from '../../../components/forms/AmountAndDateFields';
@@ -6,8 +7,8 @@ import { FieldMessage } from '../../../components/forms/FieldMessage';
 import { useField, type FormControl } from '../../../components/forms/useField';
 import { Card } from '../../../components/ui/Card';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
-import type { IsoDate } from '../../../domain/dates';
 import { MAX_CENTS, type Cents } from '../../../domain/money';
+import type { Sale } from '../../../domain/records';
 import { REFUND_TYPES, type RefundType } from '../../../domain/refund';
 import { formatMoney } from '../../../i18n/formatters';
 import { useDateFormat } from '../../../i18n/useDateFormat';
@@ -19,8 +20,8 @@ import { ReasonField } from './ReasonField';
 
 interface RefundMainFieldsProps {
   control: FormControl<RefundFormValues>;
-  /** The bounds that a linked sale sets, for the error messages. */
-  saleDate?: IsoDate;
+  sale: Sale | undefined;
+  /** The limit that `sale` sets, for the error message. */
   maximumAmount?: Cents;
   /** Called after the type or the amount changes, with the value that it had. */
   onChange(previousValues: Partial<RefundFormValues>): void;
@@ -28,13 +29,16 @@ interface RefundMainFieldsProps {
 
 export function RefundMainFields({
   control,
-  saleDate,
+  sale,
   maximumAmount = MAX_CENTS,
   onChange,
 }: RefundMainFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useDateFormat();
   const today = useAppSelector(selectToday);
+  const activity = useWatch({ control, name: 'activity' });
+  const isService = (sale?.activity ?? activity) === 'service';
+  const subject = isService ? 'service' : 'goods';
   const typeField = useField<RefundFormValues, RefundType>({
     control,
     name: 'type',
@@ -51,7 +55,7 @@ export function RefundMainFields({
         today={today}
         errorValues={{
           amount: formatMoney(maximumAmount),
-          date: formatDate(saleDate ?? today, 'numeric'),
+          date: formatDate(sale?.date ?? today, 'numeric'),
         }}
         onValueChange={(_amount, previousAmount) => onChange({ amount: previousAmount })}
       />
@@ -62,9 +66,9 @@ export function RefundMainFields({
           value={typeField.value}
           onChange={typeField.onChange}
         />
-        <FieldMessage hint={t(`refunds.form.typeHint.${typeField.value}`)} />
+        <FieldMessage hint={t(`refunds.form.typeHint.${subject}.${typeField.value}`)} />
       </View>
-      <ReasonField control={control} />
+      <ReasonField control={control} isService={isService} />
     </Card>
   );
 }

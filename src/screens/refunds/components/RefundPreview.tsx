@@ -3,14 +3,13 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { FormControl } from '../../../components/forms/useField';
-import { SplitRow } from '../../../components/layout/SplitRow';
 import { FigureRow } from '../../../components/lists/FigureRow';
-import { Text } from '../../../components/ui/Text';
 import { computeRefundLoss, computeRemainingProfit, type LinkedSale } from '../../../domain/refund';
 import { hasMissingCost } from '../../../domain/sale';
 import { formatMoney } from '../../../i18n/formatters';
 import { SPACING } from '../../../theme/spacing';
 import { useTheme } from '../../../theme/theme';
+import { ProfitStatus } from '../../records/components/ProfitStatus';
 import { toRefundAmounts, type RefundFormValues } from '../refundForm';
 
 interface RefundPreviewProps {
@@ -22,21 +21,10 @@ export function RefundPreview({ control, linkedSale }: RefundPreviewProps): Reac
   const { t } = useTranslation();
   const { hasLargeText } = useTheme();
   const amounts = useWatch({ control, compute: toRefundAmounts });
-  const profitChange = -computeRefundLoss(amounts);
-  const label = t('refunds.form.effect');
 
   return (
     <View style={styles.preview}>
-      <View accessible role="status" aria-label={`${label}: ${formatMoney(profitChange)}`}>
-        <SplitRow>
-          <Text variant={hasLargeText ? 'caption' : 'label'} weight="semibold">
-            {label}
-          </Text>
-          <Text variant="amount" color={profitChange < 0 ? 'red' : 'green'}>
-            {formatMoney(profitChange)}
-          </Text>
-        </SplitRow>
-      </View>
+      <ProfitStatus label={t('refunds.form.effect')} profit={-computeRefundLoss(amounts)} />
       {linkedSale && !hasLargeText && (
         <FigureRow
           label={t(

@@ -5,7 +5,9 @@ import { ListRow } from '../../../components/lists/ListRow';
 import type { Sale } from '../../../domain/records';
 import { formatMoney } from '../../../i18n/formatters';
 import { useAppSelector } from '../../../state/hooks';
+import { selectChannelName } from '../../../state/selectors/channels';
 import { selectRefundableAmount } from '../../../state/selectors/refunds';
+import { describeQuantity } from '../../sales/describeSale';
 
 interface SaleOptionRowProps {
   sale: Sale;
@@ -24,11 +26,11 @@ export function SaleOptionRow({
 }: SaleOptionRowProps): ReactNode {
   const { t } = useTranslation();
   const refundableAmount = useAppSelector(state => selectRefundableAmount(state, sale, refundId));
-  const channel = useAppSelector(state => state.channels.find(({ id }) => id === sale.channelId));
+  const channelName = useAppSelector(state => selectChannelName(state, sale.channelId));
   const details = [
     isSelected && t('refunds.picker.selected'),
-    t('sales.units', { count: sale.quantity }),
-    channel?.name,
+    describeQuantity(sale, t),
+    channelName,
   ];
   const rowProps = {
     title: sale.description || t('sales.untitled'),

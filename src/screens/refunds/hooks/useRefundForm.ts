@@ -31,7 +31,7 @@ export function useRefundForm(
   const dispatch = useAppDispatch();
   const store = useAppStore();
   const today = useAppSelector(selectToday);
-  const lastSaleChoices = useSaleDefaults(undefined);
+  const lastSaleChoices = useSaleDefaults();
   const reportProblem = useProblemToast();
   const [attachment, setAttachment] = useState<Attachment | undefined>(
     savedRefund && getStoredAttachment(savedRefund),

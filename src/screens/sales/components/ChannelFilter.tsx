@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '../../../components/ui/Chip';
-import { ChipRow } from '../../../components/ui/ChipRow';
+import { RadioChips } from '../../../components/ui/RadioChips';
 import type { Channel } from '../../../domain/records';
 
 interface ChannelFilterProps {
@@ -15,17 +14,9 @@ export function ChannelFilter({ channels, channelId, onChange }: ChannelFilterPr
   if (channels.length === 0) {
     return null;
   }
-  return (
-    <ChipRow>
-      {[{ id: null, name: t('sales.allChannels') }, ...channels].map(({ id, name }) => (
-        <Chip
-          key={id ?? 'all'}
-          role="radio"
-          label={name}
-          isSelected={id === channelId}
-          onPress={() => onChange(id)}
-        />
-      ))}
-    </ChipRow>
-  );
+  const options = [
+    { value: null, label: t('sales.allChannels') },
+    ...channels.map(({ id, name }) => ({ value: id, label: name })),
+  ];
+  return <RadioChips options={options} value={channelId} onPress={onChange} />;
 }

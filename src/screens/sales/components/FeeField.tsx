@@ -49,7 +49,7 @@ export function FeeField({
     <PercentField
       {...sharedProps}
       name="feePercent"
-      hint={amounts.feeValue > 0 ? hint : undefined}
+      hint={computeFee(amounts) > 0 ? hint : undefined}
     />
   );
 }

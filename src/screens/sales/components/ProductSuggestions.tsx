@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../../components/ui/Chip';
 import { ChipRow } from '../../../components/ui/ChipRow';
-import { buildRepeatSale } from '../../../domain/repeatSale';
-import type { SaleInput } from '../../../domain/sale';
+import { buildProduct, type Product } from '../../../domain/repeatSale';
 import { useAppSelector } from '../../../state/hooks';
 import { selectActiveChannels } from '../../../state/selectors/channels';
+import { selectMode } from '../../../state/selectors/profile';
 import { createSaleMatcher, selectRecentProducts } from '../../../state/selectors/sales';
 
 const MAX_SUGGESTION_COUNT = 8;
@@ -15,10 +15,11 @@ export function ProductSuggestions({
   onSelect,
 }: {
   query: string;
-  onSelect(draft: Partial<SaleInput>): void;
+  onSelect(product: Product): void;
 }): ReactNode {
   const { t } = useTranslation();
   const channels = useAppSelector(selectActiveChannels);
+  const mode = useAppSelector(selectMode);
   const sales = useAppSelector(selectRecentProducts)
     .filter(createSaleMatcher(query))
     .slice(0, MAX_SUGGESTION_COUNT);
@@ -33,7 +34,7 @@ export function ProductSuggestions({
           icon="history"
           label={sale.description}
           accessibilityLabel={t('sales.form.repeat', { description: sale.description })}
-          onPress={() => onSelect(buildRepeatSale(sale, channels))}
+          onPress={() => onSelect(buildProduct(sale, channels, mode))}
         />
       ))}
     </ChipRow>

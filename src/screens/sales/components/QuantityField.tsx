@@ -12,18 +12,11 @@ import type { SaleFormValues } from '../saleForm';
 const BUTTON_WIDTH = 32;
 const HIT_SLOP = TOUCH_TARGET_SIZE - BUTTON_WIDTH;
 
-export function QuantityField({
-  control,
-  onValueChange,
-}: {
-  control: FormControl<SaleFormValues>;
-  onValueChange(quantity: string): void;
-}): ReactNode {
+export function QuantityField({ control }: { control: FormControl<SaleFormValues> }): ReactNode {
   const { t } = useTranslation();
   const { onChange, ...field } = useField<SaleFormValues, string>({
     control,
     name: 'quantity',
-    onValueChange,
   });
   const quantity = Number(field.value);
 

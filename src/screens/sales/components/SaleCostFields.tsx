@@ -6,8 +6,7 @@ import type { FormControl } from '../../../components/forms/useField';
 import { Columns } from '../../../components/layout/Columns';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
-import { Chip } from '../../../components/ui/Chip';
-import { ChipRow } from '../../../components/ui/ChipRow';
+import { RadioChips } from '../../../components/ui/RadioChips';
 import { Text } from '../../../components/ui/Text';
 import { useAppSelector } from '../../../state/hooks';
 import { selectActiveChannels } from '../../../state/selectors/channels';
@@ -15,6 +14,7 @@ import type { SaleAutofill } from '../hooks/useSaleAutofill';
 import type { SaleFormValues } from '../saleForm';
 import { FeeField } from './FeeField';
 import { QuantityField } from './QuantityField';
+import { UnitPriceHint } from './UnitPriceHint';
 
 export function SaleCostFields({
   control,
@@ -41,20 +41,14 @@ export function SaleCostFields({
         {t('sales.form.costs')}
       </Text>
       {channels.length > 0 && (
-        <ChipRow>
-          {channels.map(channel => (
-            <Chip
-              key={channel.id}
-              role="radio"
-              label={channel.name}
-              isSelected={channel.id === channelId}
-              onPress={() => autofill.toggleChannel(channel)}
-            />
-          ))}
-        </ChipRow>
+        <RadioChips
+          options={channels.map(({ id, name }) => ({ value: id, label: name }))}
+          value={channelId}
+          onPress={autofill.toggleChannel}
+        />
       )}
       <Columns minColumnWidth={140}>
-        <QuantityField control={control} onValueChange={autofill.handleQuantityChange} />
+        <QuantityField control={control} />
         <MoneyField
           control={control}
           name="unitCost"
@@ -62,6 +56,7 @@ export function SaleCostFields({
           {...(isCostUnknown && { placeholder: t('common.notEntered') })}
         />
       </Columns>
+      <UnitPriceHint control={control} />
       <FeeField control={control} onTypeChange={autofill.changeFeeType} />
       {hasDeliveryFields ? (
         <Columns>

@@ -173,6 +173,25 @@ describe('a channel with a fixed fee', () => {
   });
 });
 
+test('reuses the last percent of a channel whose fee is not entered', async () => {
+  await openNewSale({
+    sales: [buildSale({ channelId: 'card-terminal', feeType: 'percent', feeValue: 350 })],
+  });
+
+  expect(screen.getByLabelText(FEE_LABEL)).toHaveDisplayValue('3,5');
+});
+
+test('keeps the fee through a change of its type and back', async () => {
+  await openNewSale();
+  await fillField('Total sale value', '200,00');
+  await fillField(FEE_LABEL, '4,35');
+
+  await pressControl('Fee as an amount', 'radio');
+  await pressControl('Fee as a percentage', 'radio');
+
+  expect(screen.getByLabelText(FEE_LABEL)).toHaveDisplayValue('4,35');
+});
+
 describe('a repeat sale', () => {
   const amounts = {
     grossValue: 128_00,
@@ -201,21 +220,35 @@ describe('a repeat sale', () => {
     },
   );
 
-  test('multiplies the price by the quantity', async () => {
-    await openNewSale(data);
+  test.each(['Sales', 'Expenses'])(
+    'multiplies the price by the quantity from the %s tab',
+    async tabName => {
+      await renderApp(data);
+      await openTab(tabName);
+      await pressControl('Add');
 
+      await pressControl('Repeat Fone sem fio');
+      await pressControl('Increase quantity');
+
+      expect(screen.getByLabelText('Total sale value')).toHaveDisplayValue('R$ 256,00');
+    },
+  );
+
+  test('keeps the values that were typed first', async () => {
+    const services = await openNewSale(data);
+
+    await fillField('Total sale value', '330,00');
+    await fillField('Quantity', '3');
+    await fillField('Shipping', '12,00');
     await pressControl('Repeat Fone sem fio');
-    await pressControl('Increase quantity');
+    await submitForm('Save sale');
 
-    expect(screen.getByLabelText('Total sale value')).toHaveDisplayValue('R$ 256,00');
-  });
-
-  test('keeps a total that was typed first', async () => {
-    await openNewSale(data);
-
-    await fillField('Total sale value', '110,00');
-    await pressControl('Repeat Fone sem fio');
-
-    expect(screen.getByLabelText('Total sale value')).toHaveDisplayValue('R$ 110,00');
+    expect((await readStoredSales(services))[1]).toMatchObject({
+      grossValue: 330_00,
+      quantity: 3,
+      shipping: 12_00,
+      unitCost: 50_00,
+      feeValue: 70_00,
+    });
   });
 });

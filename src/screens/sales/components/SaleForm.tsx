@@ -3,6 +3,7 @@ import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { Button } from '../../../components/ui/Button';
 import { sumAmounts } from '../../../domain/money';
 import { useAppSelector } from '../../../state/hooks';
+import { selectActiveChannels, selectLastFees } from '../../../state/selectors/channels';
 import { selectSaleRefunds } from '../../../state/selectors/records';
 import { selectToday } from '../../../state/selectors/session';
 import { addSale, editSale } from '../../../state/thunks/sales';
@@ -14,23 +15,34 @@ import { SaleRefunds } from '../../refunds/components/SaleRefunds';
 import { useDeleteSale } from '../hooks/useDeleteSale';
 import { useSaleAutofill } from '../hooks/useSaleAutofill';
 import { useSaleDefaults } from '../hooks/useSaleDefaults';
-import { createSaleSchema, toSaleFormValues } from '../saleForm';
+import { fillTotalAndFee } from '../saleAutofill';
+import { createSaleSchema, toSaleFormValues, type SaleFormValues } from '../saleForm';
 import { ProfitPreview } from './ProfitPreview';
 import { SaleCostFields } from './SaleCostFields';
 import { SaleMainFields } from './SaleMainFields';
 
 export function SaleForm(props: RecordFormProps): ReactNode {
-  const { recordId, saleDraft } = props.params;
+  const { recordId, saleDraft, product } = props.params;
   const sale = useEditedRecord('sales', recordId);
   const today = useAppSelector(selectToday);
   const refundedAmount = useAppSelector(state => sumAmounts(selectSaleRefunds(state, recordId)));
-  const newSaleValues = useSaleDefaults(saleDraft);
+  const newSaleValues = useSaleDefaults(saleDraft ?? product);
+  const channels = useAppSelector(selectActiveChannels);
+  const lastFees = useAppSelector(selectLastFees);
+  const sources = { product, channels, lastFees };
   const confirmDeletion = useDeleteSale();
   const resolvePriorRevenue = usePriorRevenueQuestion();
 
+  function getInitialValues(): SaleFormValues {
+    if (sale) {
+      return toSaleFormValues(sale);
+    }
+    return saleDraft ? newSaleValues : fillTotalAndFee(newSaleValues, sources);
+  }
+
   const { form, saveButtonProps } = useRecordForm(props, {
     schema: createSaleSchema(today, refundedAmount),
-    defaultValues: sale ? toSaleFormValues(sale) : newSaleValues,
+    defaultValues: getInitialValues(),
     async prepareSave(input) {
       const actions = await resolvePriorRevenue(input, sale);
       if (!actions) {
@@ -41,11 +53,11 @@ export function SaleForm(props: RecordFormProps): ReactNode {
         : addSale({ ...saleDraft, ...input }, ...actions);
     },
   });
-  const autofill = useSaleAutofill(form);
+  const autofill = useSaleAutofill(form, sources);
 
   const footer = (
     <>
-      <ProfitPreview control={form.control} />
+      <ProfitPreview control={form.control} hasRefunds={refundedAmount > 0} />
       <Button {...saveButtonProps} />
     </>
   );
@@ -56,7 +68,7 @@ export function SaleForm(props: RecordFormProps): ReactNode {
         control={form.control}
         autofill={autofill}
         refundedAmount={refundedAmount}
-        hasSuggestions={!sale}
+        hasSuggestions={!sale && !saleDraft}
       />
       <SaleCostFields control={form.control} autofill={autofill} />
       {sale && <SaleRefunds sale={sale} />}

@@ -44,7 +44,6 @@ export function SaleMainFields({
         label={t('sales.form.grossValue')}
         today={today}
         errorValues={{ amount: formatMoney(refundedAmount) }}
-        onValueChange={autofill.handleGrossChange}
       />
       <TextField
         control={control}

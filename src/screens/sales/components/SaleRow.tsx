@@ -9,11 +9,14 @@ import type { Sale } from '../../../domain/records';
 import { computeProfit } from '../../../domain/totals';
 import { useDateFormat } from '../../../i18n/useDateFormat';
 import { useAppSelector } from '../../../state/hooks';
+import { selectChannelName } from '../../../state/selectors/channels';
+import { selectMode } from '../../../state/selectors/profile';
 import { selectSaleRefunds } from '../../../state/selectors/records';
 import { selectToday } from '../../../state/selectors/session';
 import { computeSalesTotals } from '../../../state/selectors/totals';
 import type { Tone } from '../../../theme/colors';
 import { useStackNavigation } from '../../routes';
+import { describeQuantity, describeRefundStatus } from '../describeSale';
 import { useDeleteSale } from '../hooks/useDeleteSale';
 
 interface SaleRowProps {
@@ -45,18 +48,18 @@ export const SaleRow = memo(function SaleRow({ sale, detail }: SaleRowProps): Re
   const navigation = useStackNavigation();
   const confirmDeletion = useDeleteSale();
   const today = useAppSelector(selectToday);
-  const channelName = useAppSelector(
-    state => state.channels.find(({ id }) => id === sale.channelId)?.name,
+  const channelName = useAppSelector(state => selectChannelName(state, sale.channelId));
+  const refundStatus = useAppSelector(state =>
+    describeRefundStatus(sale, selectSaleRefunds(state, sale.id), t),
   );
-  const hasRefund = useAppSelector(state => selectSaleRefunds(state, sale.id).length > 0);
+  const mode = useAppSelector(selectMode);
   const profit = useAppSelector(state => computeProfit(computeSalesTotals(state, [sale])));
 
   const { result, icon, tone } = classifySale(sale, profit);
   const details = [
-    detail === 'date'
-      ? formatShortDay(sale.date, today)
-      : t('sales.units', { count: sale.quantity }),
-    hasRefund ? t('sales.refunded') : channelName,
+    detail === 'date' ? formatShortDay(sale.date, today) : describeQuantity(sale, t),
+    refundStatus ?? channelName,
+    mode === 'CPF' && sale.payerType === 'company' && t('sales.company'),
   ];
 
   return (

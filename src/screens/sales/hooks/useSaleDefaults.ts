@@ -1,4 +1,3 @@
-import { getChannelFee } from '../../../domain/channel';
 import type { SaleInput } from '../../../domain/sale';
 import { useAppSelector } from '../../../state/hooks';
 import { selectActiveChannels } from '../../../state/selectors/channels';
@@ -8,7 +7,7 @@ import { selectToday } from '../../../state/selectors/session';
 import { toSaleFormValues, type SaleFormValues } from '../saleForm';
 
 /** Returns the values of a new sale: the last sale's choices, overridden by `draft`. */
-export function useSaleDefaults(draft: Partial<SaleInput> | undefined): SaleFormValues {
+export function useSaleDefaults(draft?: Partial<SaleInput>): SaleFormValues {
   const today = useAppSelector(selectToday);
   const { activities, mode } = useAppSelector(selectProfile);
   const [lastSale] = useAppSelector(selectRecentSales);
@@ -20,7 +19,6 @@ export function useSaleDefaults(draft: Partial<SaleInput> | undefined): SaleForm
     hasInvoice: lastSale?.hasInvoice,
     payerType: mode === 'CPF' ? lastSale?.payerType : undefined,
     channelId: channel?.id,
-    ...(channel && getChannelFee(channel, 0)),
     ...draft,
   });
 }

@@ -7,7 +7,7 @@ import { Card } from '../../../components/ui/Card';
 import { Notice } from '../../../components/ui/Notice';
 import { Text } from '../../../components/ui/Text';
 import type { Month } from '../../../domain/dates';
-import type { Treasury } from '../../../domain/treasury';
+import { isCoveredByEarlierMonths, type Treasury } from '../../../domain/treasury';
 import { formatMoney } from '../../../i18n/formatters';
 import { useAppSelector } from '../../../state/hooks';
 import { selectEarlierTreasury } from '../../../state/selectors/treasury';
@@ -29,6 +29,7 @@ export function WithdrawableCard({ treasury, month }: WithdrawableCardProps): Re
   );
   const earlierText = earlierTreasury && describeEarlierMonths(earlierTreasury, t);
   const { withdrawableAmount, shortfall } = treasury;
+  const isCovered = earlierTreasury && isCoveredByEarlierMonths(treasury, earlierTreasury);
 
   return (
     <>
@@ -55,7 +56,7 @@ export function WithdrawableCard({ treasury, month }: WithdrawableCardProps): Re
           tone="amber"
           icon="alert-outline"
           title={t('treasury.shortfall', { amount: formatMoney(shortfall) })}
-          message={t('treasury.shortfallNote')}
+          message={t(isCovered ? 'treasury.coveredShortfallNote' : 'treasury.shortfallNote')}
         />
       )}
     </>

@@ -1,25 +1,20 @@
 import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import { AmountAndDateFields } from '../../../components/forms/AmountAndDateFields';
-import {
-  createPastDateSchema,
-  optionalTextSchema,
-  positiveMoneySchema,
-} from '../../../components/forms/fieldSchemas';
-import { TextField } from '../../../components/forms/TextField';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { useConfirmation } from '../../../components/overlays/ConfirmationProvider';
 import { Button } from '../../../components/ui/Button';
-import { Card } from '../../../components/ui/Card';
 import { Notice } from '../../../components/ui/Notice';
 import type { Withdrawal } from '../../../domain/records';
+import { isCoveredByEarlierMonths } from '../../../domain/treasury';
 import { formatMoney } from '../../../i18n/formatters';
 import { useDateFormat } from '../../../i18n/useDateFormat';
 import { useAppSelector, useAppStore } from '../../../state/hooks';
 import { selectToday } from '../../../state/selectors/session';
 import { selectWithdrawalAllowance } from '../../../state/selectors/treasury';
 import { saveWithdrawal } from '../../../state/thunks/withdrawals';
+import { createAmountAndNoteSchema, toAmountAndNoteValues } from '../../records/amountAndNoteForm';
+import { AmountAndNoteCard } from '../../records/components/AmountAndNoteCard';
 import { DeleteRecordButton } from '../../records/components/DeleteRecordButton';
 import { RepeatSaleShortcut } from '../../records/components/RepeatSaleShortcut';
 import { useEditedRecord } from '../../records/hooks/useEditedRecord';
@@ -41,7 +36,8 @@ export function WithdrawalForm(props: RecordFormProps): ReactNode {
     amount,
   }: Pick<Withdrawal, 'date' | 'amount'>): Promise<boolean> {
     const { month, earlier } = selectWithdrawalAllowance(store.getState(), date, withdrawal);
-    if (amount <= month.withdrawableAmount) {
+    const isWithinSavedAmount = date === withdrawal?.date && amount <= withdrawal.amount;
+    if (isWithinSavedAmount || amount <= month.withdrawableAmount) {
       return true;
     }
     const sentences = [
@@ -50,7 +46,9 @@ export function WithdrawalForm(props: RecordFormProps): ReactNode {
         amount: formatMoney(month.withdrawableAmount),
       }),
       describeEarlierMonths(earlier, t),
-      t('treasury.overLimit.warning'),
+      isCoveredByEarlierMonths(month, earlier, amount)
+        ? t('treasury.overLimit.covered')
+        : t('treasury.overLimit.warning'),
     ];
     return confirmAction({
       icon: 'alert-outline',
@@ -62,16 +60,8 @@ export function WithdrawalForm(props: RecordFormProps): ReactNode {
   }
 
   const { form, saveButtonProps } = useRecordForm(props, {
-    schema: z.object({
-      date: createPastDateSchema(today),
-      amount: positiveMoneySchema,
-      note: optionalTextSchema,
-    }),
-    defaultValues: {
-      date: withdrawal?.date ?? today,
-      amount: withdrawal?.amount ?? null,
-      note: withdrawal?.note ?? '',
-    },
+    schema: createAmountAndNoteSchema(today),
+    defaultValues: toAmountAndNoteValues(withdrawal, today),
     prepareSave: async input =>
       (await confirmAmount(input)) ? saveWithdrawal(input, withdrawal) : null,
   });
@@ -80,22 +70,12 @@ export function WithdrawalForm(props: RecordFormProps): ReactNode {
 
   return (
     <ScrollBody footer={<Button {...saveButtonProps} />}>
-      <Card>
-        <AmountAndDateFields
-          control={form.control}
-          name="amount"
-          dateName="date"
-          label={t('treasury.form.amount')}
-          today={today}
+      <FormProvider {...form}>
+        <AmountAndNoteCard
+          amountLabel={t('treasury.form.amount')}
+          notePlaceholder={t('treasury.form.noteExample')}
         />
-        <TextField
-          control={form.control}
-          name="note"
-          label={t('common.note')}
-          placeholder={t('treasury.form.noteExample')}
-          isLast
-        />
-      </Card>
+      </FormProvider>
       <Notice
         tone="green"
         icon="hand-coin-outline"
