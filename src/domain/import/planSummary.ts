@@ -20,6 +20,7 @@ export interface ReviewEntry {
   id: string;
   plannedOrder: PlannedOrder;
   description: string;
+  quantity: number;
   grossValue: Cents;
 }
 
@@ -62,11 +63,18 @@ function listReviewEntries(plannedOrder: PlannedOrder): ReviewEntry[] {
   const parts =
     order.outcome === 'sale' && category !== 'changed'
       ? lines.map(line => line.values)
-      : [{ description: getOrderDescription(order), grossValue: order.grossCents }];
-  return parts.map(({ description, grossValue }, index) => ({
+      : [
+          {
+            description: getOrderDescription(order),
+            quantity: sumBy(order.items, item => item.quantity),
+            grossValue: order.grossCents,
+          },
+        ];
+  return parts.map(({ description, quantity, grossValue }, index) => ({
     id: `${order.rowNumber}-${index}`,
     plannedOrder,
     description,
+    quantity,
     grossValue,
   }));
 }

@@ -108,7 +108,7 @@ export const backup: Translations['backup'] = {
     verifying: 'Checking the backup',
     restoring: 'Restoring your data',
     submit: 'Restore this backup',
-    warning: 'The data on this phone will be erased',
+    warning: 'Your current records will be erased',
     keepsPin: 'Only what is in this backup remains. Your PIN stays the same.',
     resetsPin: 'Only what is in this backup remains. You then create a new PIN.',
     createsPin: 'After restoring, you create a PIN for this phone.',

@@ -7,6 +7,6 @@ export const recovery: Translations['recovery'] = {
     'It was saved by a newer version of Sobra. Update the app to open it. Nothing was erased.',
   otherOptions: 'If that does not help',
   restore: 'Restore a backup',
-  restoreDetail: 'Replaces the data on this phone',
+  restoreDetail: 'Replaces your current records',
   eraseDetail: 'To start from scratch',
 };

@@ -322,17 +322,18 @@ export const salesImport: Translations['salesImport'] = {
     extraCells: 'It has more columns than the header',
   },
   priorRevenue: {
+    months: '{{monthCount}} months',
     total: {
-      title: 'Replace the total of {{month}}?',
+      title: 'Replace the total of {{period}}?',
       message:
-        'You had entered {{priorTotal}} of revenue for that month, and the file brings {{importedTotal}}. If that total already included these sales, replace it so that they are not counted twice.',
+        'That period has an entered total of {{priorTotal}}, and the file has {{importedTotal}}. If that total already includes these sales, replace it so that they are not counted twice.',
       yes: 'Replace with the sales',
       no: 'Count both',
     },
     remainder: {
       title: 'Keep the difference of {{remainder}}?',
       message:
-        'The file brings less than you entered for {{month}}. If the rest came from other sales, it must still count toward your ceiling.',
+        'The file covers only part of what you entered. If the rest came from other sales, it must still count toward your ceiling.',
       yes: 'Keep the difference',
       no: 'Use only the file',
     },
@@ -341,8 +342,8 @@ export const salesImport: Translations['salesImport'] = {
     title: 'Product costs',
     question: 'What did you pay for these products?',
     reviewNote:
-      "Sobra remembers each cost for the next import. You can leave it for later: until then, the sale's money stays set aside.",
-    note: "Each cost applies to the product's sales that have none, and is remembered for the next import.",
+      "Sobra remembers it next time. If you leave it for later, the sale's money stays set aside.",
+    note: 'It applies to the sales that have no cost and to later imports.',
     enter: 'Enter',
     saleCount_one: '{{count}} sale',
     saleCount_other: '{{count, integer}} sales',
@@ -368,8 +369,8 @@ export const salesImport: Translations['salesImport'] = {
     imported_other: '{{count, integer}} sales imported',
     updated: 'Sales updated',
     message: 'Your profit, treasury and limit are up to date.',
-    refunds_one: '{{count}} return or cancellation was recorded too.',
-    refunds_other: '{{count, integer}} returns or cancellations were recorded too.',
+    refunds_one: '{{count}} more sale was recorded as cancelled or returned.',
+    refunds_other: '{{count, integer}} more sales were recorded as cancelled or returned.',
     pending_one: '**{{count}} row was left out.** Tap to check it.',
     pending_other: '**{{count, integer}} rows were left out.** Tap to check them.',
     viewSales: 'View sales',

@@ -10,13 +10,13 @@ export const backup = {
   },
   reminder: {
     title: 'Hora de fazer um backup',
-    message: 'Faz 30 dias ou mais que você tem registros guardados só neste celular.',
+    message: 'Você tem registros sem backup há 30 dias ou mais.',
   },
   keepOpen: 'Deixe o Sobra aberto até terminar.',
   passphrase: {
     label: 'Senha do backup',
     repeat: 'Repita a senha',
-    hint: 'Pelo menos {{minimum}} caracteres. Vale uma frase.',
+    hint: 'Pelo menos {{minimum}} caracteres. Pode ser uma frase.',
     show: 'Mostrar senha',
     hide: 'Ocultar senha',
     tooShort: 'Use pelo menos {{minimum}} caracteres.',
@@ -96,7 +96,7 @@ export const backup = {
       },
       review: {
         title: 'Confira e confirme',
-        detail: 'Você vê a data e o que há nele antes',
+        detail: 'Você vê a data e o conteúdo antes',
       },
     },
     passphraseMessage: 'É a senha que você criou ao fazer este backup, não o PIN do app.',
@@ -104,7 +104,7 @@ export const backup = {
     verifying: 'Conferindo o backup',
     restoring: 'Restaurando seus dados',
     submit: 'Restaurar este backup',
-    warning: 'Os dados deste celular serão apagados',
+    warning: 'Seus registros atuais serão apagados',
     keepsPin: 'Fica só o que está neste backup. Seu PIN continua o mesmo.',
     resetsPin: 'Fica só o que está neste backup. Depois você cria um novo PIN.',
     createsPin: 'Depois de restaurar, você cria um PIN para este celular.',

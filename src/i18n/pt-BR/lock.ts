@@ -17,7 +17,7 @@ export const lock = {
     withoutBiometrics: {
       title: 'O PIN não pode ser recuperado',
       message:
-        'O Sobra não tem conta nem servidor, então só você sabe o seu PIN. Se tiver um backup, restaure-o e crie um PIN novo.',
+        'O Sobra não tem conta nem servidor, então só você sabe o seu PIN. Se tiver um backup, é só restaurar e criar um novo PIN.',
     },
     reset: 'Criar um novo PIN',
     resetDetail: 'Seus dados continuam como estão',

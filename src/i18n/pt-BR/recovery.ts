@@ -5,6 +5,6 @@ export const recovery = {
     'Eles foram salvos por uma versão mais nova do Sobra. Atualize o app para abri-los. Nada foi apagado.',
   otherOptions: 'Se não resolver',
   restore: 'Restaurar backup',
-  restoreDetail: 'Substitui os dados deste celular',
+  restoreDetail: 'Substitui os registros atuais',
   eraseDetail: 'Para começar do zero',
 };

@@ -101,7 +101,7 @@ export const salesImport = {
       message: 'O download pode ter parado no meio. Baixe de novo e tente outra vez.',
     },
     unreadable: {
-      title: 'Não deu para abrir o arquivo',
+      title: 'Não foi possível abrir o arquivo',
       message: 'Se ele está na nuvem, salve no celular e tente outra vez.',
     },
     unbalancedQuotes: {
@@ -322,17 +322,18 @@ export const salesImport = {
     extraCells: 'Tem mais colunas que o cabeçalho',
   },
   priorRevenue: {
+    months: '{{monthCount}} meses',
     total: {
-      title: 'Substituir o total de {{month}}?',
+      title: 'Substituir o total de {{period}}?',
       message:
-        'Você tinha informado {{priorTotal}} de faturamento nesse mês, e o arquivo traz {{importedTotal}}. Se o total já incluía essas vendas, substitua para não contar duas vezes.',
+        'Esse período tem um total informado de {{priorTotal}}, e o arquivo traz {{importedTotal}}. Se o total já inclui essas vendas, substitua para não contar duas vezes.',
       yes: 'Substituir pelas vendas',
       no: 'Somar os dois',
     },
     remainder: {
       title: 'Manter a diferença de {{remainder}}?',
       message:
-        'O arquivo traz menos do que você informou para {{month}}. Se o resto veio de outras vendas, ele precisa continuar contando no seu limite.',
+        'O arquivo cobre só parte do que você informou. Se o resto veio de outras vendas, ele precisa continuar contando no seu limite.',
       yes: 'Manter a diferença',
       no: 'Usar só o arquivo',
     },
@@ -341,8 +342,8 @@ export const salesImport = {
     title: 'Custo dos produtos',
     question: 'Quanto você pagou por estes produtos?',
     reviewNote:
-      'O Sobra lembra o custo na próxima importação. Pode deixar para depois: enquanto faltar, o dinheiro da venda fica reservado.',
-    note: 'Cada custo vale para as vendas do produto que estão sem custo e fica lembrado para a próxima importação.',
+      'O Sobra lembra na próxima vez. Se deixar para depois, o dinheiro da venda fica reservado.',
+    note: 'Vale para as vendas que estão sem custo e para as próximas importações.',
     enter: 'Informar',
     saleCount_one: '{{count}} venda',
     saleCount_other: '{{count, integer}} vendas',
@@ -368,8 +369,8 @@ export const salesImport = {
     imported_other: '{{count, integer}} vendas importadas',
     updated: 'Vendas atualizadas',
     message: 'O lucro, o caixa e o limite já estão em dia.',
-    refunds_one: 'Entrou também {{count}} devolução ou cancelamento.',
-    refunds_other: 'Entraram também {{count, integer}} devoluções ou cancelamentos.',
+    refunds_one: 'Mais {{count}} venda entrou como cancelada ou devolvida.',
+    refunds_other: 'Mais {{count, integer}} vendas entraram como canceladas ou devolvidas.',
     pending_one: '**{{count}} linha ficou de fora.** Toque para conferir.',
     pending_other: '**{{count, integer}} linhas ficaram de fora.** Toque para conferir.',
     viewSales: 'Ver vendas',

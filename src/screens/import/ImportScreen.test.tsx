@@ -60,6 +60,17 @@ test("asks what a spreadsheet's cost column means and deducts it", async () => {
   await expectYearProfit('R$ 894,25');
 });
 
+test('goes back from a question to the one before it', async () => {
+  await openFile(buildCsv(['Data;Qtd;Valor;Imposto', '13/10/2026;2;50,00;6,00']));
+  await pressControl('Total of the row', 'radio');
+  await pressControl('Continue');
+  await screen.findByText('Yes, deduct it');
+
+  await pressControl('Back');
+
+  expect(await screen.findByText('Total of the row')).toBeOnTheScreen();
+});
+
 test('saves nothing and keeps no copy of the file during the review', async () => {
   const services = await openFile(ONE_SALE);
 
@@ -130,17 +141,23 @@ test('undoes an import and reopens its review with the typed costs', async () =>
   expect(listRecords((await readStoredData(services)).sales)).toEqual([]);
 });
 
-test('replaces prior revenue only in the months that the owner chooses', async () => {
-  const services = await openFile(buildCsv(['Data;Valor', '16/05/2026;500', '16/06/2026;10']), {
-    priorRevenue: buildPriorRevenueByMonth({ '2026-05': 500_00, '2026-06': 500_00 }),
+test.each([
+  ['Replace with the sales', ['2026-04']],
+  ['Count both', ['2026-04', '2026-05', '2026-06']],
+])('the answer "%s" leaves the prior revenue of %j', async (answer, expectedMonths) => {
+  const services = await openFile(buildCsv(['Data;Valor', '16/05/2026;500', '16/06/2026;900']), {
+    priorRevenue: buildPriorRevenueByMonth({
+      '2026-04': 500_00,
+      '2026-05': 500_00,
+      '2026-06': 500_00,
+    }),
   });
 
   await pressControl('Import 2 sales');
-  await pressInSheet('Replace the total of May 2026?', 'Replace with the sales');
-  await pressInSheet('Replace the total of June 2026?', 'Count both');
+  await pressInSheet('Replace the total of 2 months?', answer);
   await screen.findByText('2 sales imported');
 
-  expect(Object.keys((await readStoredData(services)).priorRevenue)).toEqual(['2026-06']);
+  expect(Object.keys((await readStoredData(services)).priorRevenue)).toEqual(expectedMonths);
 });
 
 test('keeps the part of a replaced total that the file does not cover', async () => {

@@ -26,6 +26,18 @@ export function ImportScreen(): ReactNode {
     }
   }
 
+  async function undoLastAnswer(input: ImportInput): Promise<void> {
+    const answers = Object.entries(input.answers ?? {}).filter(([, answer]) => answer);
+    const [lastQuestionId] = answers.pop() ?? [];
+    if (lastQuestionId === undefined) {
+      await restartImport();
+    } else {
+      // A mapping belongs to the sheet that it was made for.
+      const mapping = lastQuestionId === 'sheet' ? undefined : input.mapping;
+      readFile({ file: input.file, mapping, answers: Object.fromEntries(answers) });
+    }
+  }
+
   function getMappingOpener(input?: ImportInput, layout?: TableLayout): (() => void) | undefined {
     return input && layout && (() => setMappedTable({ input, layout }));
   }
@@ -90,7 +102,7 @@ export function ImportScreen(): ReactNode {
           onAnswer={answer =>
             readFile({ ...input, answers: { ...input.answers, [question.id]: answer } })
           }
-          onBack={restartImport}
+          onBack={() => undoLastAnswer(input)}
         />
       ) : (
         <ReviewStep

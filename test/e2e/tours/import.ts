@@ -122,6 +122,28 @@ export const tours: Tour[] = [
     },
   },
   {
+    name: 'import-prior',
+    options: { scenario: 'mei' },
+    async visitStates({ page, t, captureState }) {
+      await pressControl(page, /^(Limite do MEI em|MEI ceiling in)/);
+      await pressRow(page, t('limits.prior.title'));
+      await fillField(page, /^Mar/, '900,00');
+      await pressControl(page, t('limits.prior.save'));
+      await page.getByText(t('limits.prior.saved')).click();
+      await pressControl(page, t('common.back'));
+      await pressControl(page, t('dashboard.shortcuts.Import'));
+      await chooseFile(page, buildCsv(['Data;Peças;Valor;Imposto', '16/03/2026;3;150,00;9,00']));
+      await pressControl(page, t('salesImport.choices.deduct.title'), 'radio');
+      await captureState('extra-charge');
+      await pressControl(page, t('common.continue'));
+      await captureState('unused-column');
+      await pressControl(page, t('salesImport.review.import', { count: 1 }));
+      await captureState('total');
+      await pressControl(page, t('salesImport.priorRevenue.total.yes'));
+      await captureState('remainder');
+    },
+  },
+  {
     name: 'import-large',
     options: { scenario: 'mei' },
     async visitStates({ page, t, captureState }) {

@@ -53,16 +53,25 @@ export function CategoryList({
     );
   }
 
-  function renderOrder({ plannedOrder, description, grossValue }: ReviewEntry): ReactNode {
+  function renderOrder({
+    plannedOrder,
+    description,
+    quantity,
+    grossValue,
+  }: ReviewEntry): ReactNode {
     const { order } = plannedOrder;
-    const location = `${formatDate(order.date, 'numeric')} · ${t('salesImport.row', { rowNumber: order.rowNumber })}`;
+    const details = [
+      formatDate(order.date, 'numeric'),
+      t('salesImport.row', { rowNumber: order.rowNumber }),
+      quantity > 1 && t('sales.units', { count: quantity }),
+    ];
     const canOpen = category === 'needsReview';
     const orderNumber =
       canOpen && order.externalId && t('salesImport.order', { id: order.externalId });
     return (
       <ListRow
         title={description || t('salesImport.unnamedSale')}
-        subtitle={[location, orderNumber, describeOrder(plannedOrder, t)]
+        subtitle={[details.filter(Boolean).join(' · '), orderNumber, describeOrder(plannedOrder, t)]
           .filter(Boolean)
           .join('\n')}
         value={grossValue === 0 ? undefined : formatMoney(grossValue)}

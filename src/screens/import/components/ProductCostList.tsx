@@ -1,5 +1,6 @@
 import { useCallback, useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { SearchBox } from '../../../components/forms/SearchBox';
 import { ListCard } from '../../../components/lists/ListCard';
 import { ListRow } from '../../../components/lists/ListRow';
@@ -13,6 +14,7 @@ import {
 } from '../../../domain/import/productCosts';
 import type { Cents } from '../../../domain/money';
 import { normalizeText } from '../../../domain/text';
+import { SPACING } from '../../../theme/spacing';
 import { ProductCostRow, UnnamedCostRow } from './ProductCostRow';
 
 /** The rows mount a page at a time. A recycling list would reuse the focused input for another product. */
@@ -72,6 +74,9 @@ export function ProductCostList({
   return (
     <>
       <SectionTitle title={t('salesImport.costs.question')} />
+      <Text variant="note" color="secondary" style={styles.note}>
+        {note}
+      </Text>
       {products.length > PAGE_SIZE && (
         <SearchBox label={t('salesImport.costs.search')} query={query} onChange={setQuery} />
       )}
@@ -89,9 +94,10 @@ export function ProductCostList({
           />
         )}
       </ListCard>
-      <Text variant="caption" color="tertiary" align="center">
-        {note}
-      </Text>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  note: { marginTop: -SPACING.sm, paddingHorizontal: SPACING.xs },
+});

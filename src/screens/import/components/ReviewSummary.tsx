@@ -42,7 +42,9 @@ export const ReviewSummary = memo(function ReviewSummary({
 
   return (
     <>
-      {!summary.hasChanges && <Notice tone="blue" message={t('salesImport.review.nothingNew')} />}
+      {!summary.hasChanges && summary.pendingCount === 0 && (
+        <Notice tone="blue" message={t('salesImport.review.nothingNew')} />
+      )}
       <NewSalesTiles summary={summary} />
       <ListCard>
         {ORDER_CATEGORIES.map(category =>

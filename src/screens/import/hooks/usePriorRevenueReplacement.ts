@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '../../../components/overlays/ConfirmationProvider';
-import type { Month } from '../../../domain/dates';
 import type { SaleDefaults } from '../../../domain/import/importRecords';
 import type { ImportPlan } from '../../../domain/import/planImport';
 import { listPriorRevenueOverlaps } from '../../../domain/import/planSummary';
-import type { PriorRevenue } from '../../../domain/records';
+import { sumBy } from '../../../domain/money';
 import { sumBreakdown } from '../../../domain/tax/revenue';
 import { formatMoney } from '../../../i18n/formatters';
 import { useDateFormat } from '../../../i18n/useDateFormat';
@@ -14,8 +13,8 @@ import type { ImportRequest } from '../../../state/thunks/salesImport';
 type Replacement = Pick<ImportRequest, 'replacedMonths' | 'priorRevenueRemainders'>;
 
 /**
- * Returns a function that offers to replace each overlapping prior total and, when the file covers only part
- * of it, to keep the difference. It resolves null when a question is dismissed.
+ * Returns a function that offers to replace all overlapping prior totals and, when the file covers only part
+ * of them, to keep the difference. It resolves null when a question is dismissed.
  */
 export function usePriorRevenueReplacement(): (
   plan: ImportPlan,
@@ -28,7 +27,7 @@ export function usePriorRevenueReplacement(): (
 
   function requestChoice(
     topic: 'total' | 'remainder',
-    values: Record<'month' | 'priorTotal' | 'importedTotal' | 'remainder', string>,
+    values: Record<'period' | 'priorTotal' | 'importedTotal' | 'remainder', string>,
   ): ReturnType<typeof requestAnswer> {
     return requestAnswer({
       icon: topic === 'total' ? 'swap-horizontal' : 'scale-unbalanced',
@@ -40,29 +39,35 @@ export function usePriorRevenueReplacement(): (
   }
 
   return async (plan, defaults) => {
-    const replacedMonths: Month[] = [];
-    const priorRevenueRemainders: PriorRevenue[] = [];
-    for (const overlap of listPriorRevenueOverlaps(plan, priorRevenue, defaults)) {
-      const { month, priorTotal, importedTotal, remainder } = overlap;
-      const values = {
-        month: formatDate(month, 'monthYear'),
-        priorTotal: formatMoney(priorTotal),
-        importedTotal: formatMoney(importedTotal),
-        remainder: formatMoney(sumBreakdown(remainder.revenue)),
-      };
-      const totalAnswer = await requestChoice('total', values);
-      const hasRemainder = totalAnswer === 'confirmed' && importedTotal < priorTotal;
-      const remainderAnswer = hasRemainder ? await requestChoice('remainder', values) : undefined;
-      if (totalAnswer === 'dismissed' || remainderAnswer === 'dismissed') {
-        return null;
-      }
-      if (totalAnswer === 'confirmed') {
-        replacedMonths.push(month);
-      }
-      if (remainderAnswer === 'confirmed') {
-        priorRevenueRemainders.push(remainder);
-      }
+    const overlaps = listPriorRevenueOverlaps(plan, priorRevenue, defaults);
+    const months = overlaps.map(overlap => overlap.month);
+    const [firstMonth] = months;
+    if (firstMonth === undefined) {
+      return { replacedMonths: [] };
     }
-    return { replacedMonths, priorRevenueRemainders };
+    const remainders = overlaps
+      .map(overlap => overlap.remainder)
+      .filter(({ revenue }) => sumBreakdown(revenue) > 0);
+    const values = {
+      period:
+        months.length === 1
+          ? formatDate(firstMonth, 'monthYear')
+          : t('salesImport.priorRevenue.months', { monthCount: months.length }),
+      priorTotal: formatMoney(sumBy(overlaps, overlap => overlap.priorTotal)),
+      importedTotal: formatMoney(sumBy(overlaps, overlap => overlap.importedTotal)),
+      remainder: formatMoney(sumBy(remainders, ({ revenue }) => sumBreakdown(revenue))),
+    };
+
+    const totalAnswer = await requestChoice('total', values);
+    const isReplaced = totalAnswer === 'confirmed';
+    const remainderAnswer =
+      isReplaced && remainders.length > 0 ? await requestChoice('remainder', values) : undefined;
+    if (totalAnswer === 'dismissed' || remainderAnswer === 'dismissed') {
+      return null;
+    }
+    return {
+      replacedMonths: isReplaced ? months : [],
+      priorRevenueRemainders: remainderAnswer === 'confirmed' ? remainders : [],
+    };
   };
 }
