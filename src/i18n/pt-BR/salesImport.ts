@@ -272,7 +272,7 @@ export const salesImport = {
       title: 'Linhas com problema',
       count_one: '{{count}} linha com problema',
       count_other: '{{count, integer}} linhas com problema',
-      effect: 'Corrija no arquivo e importe de novo',
+      effect: 'Corrija e importe de novo',
     },
   },
   allChecked: {

@@ -62,13 +62,13 @@ test("asks what a spreadsheet's cost column means and deducts it", async () => {
 
 test('goes back from a question to the one before it', async () => {
   await openFile(buildCsv(['Data;Qtd;Valor;Imposto', '13/10/2026;2;50,00;6,00']));
-  await pressControl('Total of the row', 'radio');
+  await pressControl('Yes, deduct it', 'radio');
   await pressControl('Continue');
-  await screen.findByText('Yes, deduct it');
+  await screen.findByText('Total of the row');
 
   await pressControl('Back');
 
-  expect(await screen.findByText('Total of the row')).toBeOnTheScreen();
+  expect(await screen.findByText('Yes, deduct it')).toBeOnTheScreen();
 });
 
 test('saves nothing and keeps no copy of the file during the review', async () => {

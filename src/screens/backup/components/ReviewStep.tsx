@@ -61,8 +61,7 @@ export function ReviewStep({ origin, summary, onConfirm }: ReviewStepProps): Rea
         title={t('backup.restore.steps.review.title')}
         message={t('backup.restore.reviewMessage')}
       />
-      <BackupContents summary={summary} />
-      {hasStoredData ? (
+      {hasStoredData && (
         <Notice
           tone="red"
           icon="alert-outline"
@@ -71,9 +70,9 @@ export function ReviewStep({ origin, summary, onConfirm }: ReviewStepProps): Rea
             origin === 'settings' ? 'backup.restore.keepsPin' : 'backup.restore.resetsPin',
           )}
         />
-      ) : (
-        <Notice tone="blue" message={t('backup.restore.createsPin')} />
       )}
+      <BackupContents summary={summary} />
+      {!hasStoredData && <Notice tone="blue" message={t('backup.restore.createsPin')} />}
     </ScrollBody>
   );
 }

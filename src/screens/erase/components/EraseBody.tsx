@@ -29,13 +29,16 @@ export function EraseBody(): ReactNode {
   return (
     <ScrollBody
       footer={
-        <Button
-          variant="danger"
-          label={t('erase.confirm')}
-          isDisabled={!isConfirmed}
-          isLoading={isErasing}
-          onPress={handleErase}
-        />
+        <>
+          <TypedConfirmation onChange={setIsConfirmed} />
+          <Button
+            variant="danger"
+            label={t('erase.confirm')}
+            isDisabled={!isConfirmed}
+            isLoading={isErasing}
+            onPress={handleErase}
+          />
+        </>
       }
     >
       <IconMessage
@@ -46,7 +49,6 @@ export function EraseBody(): ReactNode {
         message={t('erase.message')}
       />
       <Notice tone="blue" message={t('erase.backupNote')} />
-      <TypedConfirmation onChange={setIsConfirmed} />
     </ScrollBody>
   );
 }
