@@ -192,7 +192,7 @@ export const salesImport: Translations['salesImport'] = {
     subtitle: 'Say where each detail is',
     open: 'Choose the columns',
     adjust: 'Adjust columns',
-    usage: '{{usedCount}} of {{columnCount}} columns in use',
+    adjustDetail: 'See where each figure comes from',
     unused: {
       title: 'Not counted: {{names}}',
       message: 'If that is a quantity, a cost or the sale value, tap to choose it.',

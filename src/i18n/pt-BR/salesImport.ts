@@ -192,7 +192,7 @@ export const salesImport = {
     subtitle: 'Diga onde está cada informação',
     open: 'Indicar as colunas',
     adjust: 'Ajustar colunas',
-    usage: '{{usedCount}} de {{columnCount}} colunas em uso',
+    adjustDetail: 'Veja de onde vem cada valor',
     unused: {
       title: 'Fora da conta: {{names}}',
       message: 'Se for quantidade, custo ou valor da venda, toque para indicar.',

@@ -24,6 +24,16 @@ function launchWithBiometrics(nextResult) {
   return launchLocked({ biometricEnabled: true }, { availableType: 'fingerprint', nextResult });
 }
 
+async function openNewPinStep() {
+  const services = await launchWithBiometrics('failure');
+  await screen.findByRole('button', { name: 'Unlock with biometrics' });
+  await pressControl('I forgot my PIN');
+  services.biometrics.nextResult = 'success';
+  await pressControl(/^Create a new PIN/);
+  await screen.findByText('New PIN');
+  return services;
+}
+
 async function simulateBackground(services, durationMs) {
   await changeAppState('background');
   services.clock.advanceTime(durationMs);
@@ -150,11 +160,7 @@ describe('biometrics', () => {
 
 describe('a forgotten PIN', () => {
   test('is replaced after the biometric prompt', async () => {
-    const services = await launchWithBiometrics('failure');
-    await screen.findByRole('button', { name: 'Unlock with biometrics' });
-    await pressControl('I forgot my PIN');
-    services.biometrics.nextResult = 'success';
-    await pressControl(/^Create a new PIN/);
+    const services = await openNewPinStep();
     await enterNewPin('567890');
     await waitFor(() => expect(services.keyValueStorage.writes).not.toEqual([]));
 
@@ -166,12 +172,7 @@ describe('a forgotten PIN', () => {
   });
 
   test('needs the biometric prompt again after 60 s in the background', async () => {
-    const services = await launchWithBiometrics('failure');
-    await screen.findByRole('button', { name: 'Unlock with biometrics' });
-    await pressControl('I forgot my PIN');
-    services.biometrics.nextResult = 'success';
-    await pressControl(/^Create a new PIN/);
-    await screen.findByText('New PIN');
+    const services = await openNewPinStep();
 
     await simulateBackground(services, 60_000);
 

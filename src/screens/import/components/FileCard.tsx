@@ -44,10 +44,7 @@ export function FileCard({
           icon="table-cog"
           tone="indigo"
           title={t('salesImport.mapping.adjust')}
-          subtitle={t('salesImport.mapping.usage', {
-            usedCount: Object.values(layout.mapping).filter(index => index !== undefined).length,
-            columnCount: layout.columns.length,
-          })}
+          subtitle={t('salesImport.mapping.adjustDetail')}
           hasChevron
           onPress={onMapColumns}
         />
