@@ -117,6 +117,15 @@ describe('the same spreadsheet saved another way', () => {
   });
 });
 
+test.each(['utf8', 'latin1'])('reads the accents of a short file in %s', async encoding => {
+  const text =
+    'Data da venda;Produto;Valor da venda;Situação\n01/05/2026;Café;10,50;Cancelado\n02/05/2026;Venda de caneca para cliente;12,50;Pago\n';
+
+  const { orders } = await parseSalesFile(Buffer.from(text, encoding));
+
+  expect(orders[0]).toMatchObject({ outcome: 'cancelled', items: [{ description: 'Café' }] });
+});
+
 describe('refusals', () => {
   test.each([
     ['an empty file', 'empty', () => new Uint8Array()],

@@ -1,4 +1,4 @@
-import { detect as detectEncoding } from 'chardet';
+import { analyse as listEncodingMatches } from 'chardet';
 import Papa from 'papaparse';
 import { countKnownHeaders } from '../formats/tableHeaders';
 import { ImportError } from '../importError';
@@ -16,7 +16,9 @@ const DELIMITERS = [';', '\t', '|', ','];
 function decodeText(bytes: Uint8Array): string {
   const sampleStart = Math.max(bytes.findIndex(byte => byte > 0x7f) - ENCODING_SAMPLE_BYTES / 2, 0);
   const sample = bytes.subarray(sampleStart, sampleStart + ENCODING_SAMPLE_BYTES);
-  return new TextDecoder(detectEncoding(sample) ?? undefined).decode(bytes);
+  // chardet's top match is Latin-1 for UTF-8 with few accents, and an East European code page for some Portuguese.
+  const unicodeMatch = listEncodingMatches(sample).find(({ name }) => name.startsWith('UTF-'));
+  return new TextDecoder(unicodeMatch?.name ?? 'windows-1252').decode(bytes);
 }
 
 /**
