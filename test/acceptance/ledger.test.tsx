@@ -58,9 +58,9 @@ test('check 9: Day holds the expense of today, and Month and Year hold all three
   await addExpense('5,50', '2026-10-14');
 
   expect(
-    screen.getByRole('button', { name: 'Logistics, Day R$ 5,50, Month R$ 35,50, Year R$ 35,50' }),
+    screen.getByRole('button', { name: /Logistics Day R\$ 5,50 Month R\$ 35,50 Year R\$ 35,50/ }),
   ).toBeOnTheScreen();
   expect(
-    screen.getByRole('button', { name: 'Total, Day R$ 5,50, Month R$ 35,50, Year R$ 35,50' }),
+    screen.getByRole('button', { name: /Total Day R\$ 5,50 Month R\$ 35,50 Year R\$ 35,50/ }),
   ).toBeOnTheScreen();
 });

@@ -9,7 +9,7 @@ async function expectRefundsExpense(amount: string) {
   await openTab('Expenses');
   expect(
     await screen.findByRole('button', {
-      name: `Refunds, Day R$ ${amount}, Month R$ ${amount}, Year R$ ${amount}`,
+      name: new RegExp(`Refunds Day R\\$ ${amount} Month R\\$ ${amount} Year R\\$ ${amount}`),
     }),
   ).toBeOnTheScreen();
 }

@@ -17,7 +17,7 @@ async function openExpenses(data) {
 
 async function openExpenseForm() {
   await openExpenses({ expenses: [buildExpense({ note: 'Internet' })] });
-  await pressControl(/^Other,/);
+  await pressControl(/Other Day/);
   await pressControl(/^Internet/);
 }
 
@@ -25,10 +25,10 @@ test('shows the fees of sales apart from the expense records', async () => {
   await openExpenses({ sales: [buildSale({ feeValue: 12_00 })] });
 
   expect(
-    screen.getByLabelText('Fees, Day R$ 12,00, Month R$ 12,00, Year R$ 12,00'),
+    screen.getByRole('group', { name: /Fees Day R\$ 12,00 Month R\$ 12,00 Year R\$ 12,00/ }),
   ).toBeOnTheScreen();
   expect(
-    screen.getByLabelText('Total, Day R$ 0,00, Month R$ 0,00, Year R$ 0,00'),
+    screen.getByRole('button', { name: /Total Day R\$ 0,00 Month R\$ 0,00 Year R\$ 0,00/ }),
   ).toBeOnTheScreen();
 });
 
@@ -37,7 +37,7 @@ test('moves the Day column to the previous day', async () => {
 
   await pressControl('Previous day');
 
-  expect(screen.getByLabelText(/^Other, Day R\$ 10,00/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Other Day R\$ 10,00/ })).toBeOnTheScreen();
 });
 
 test('shows an edited expense in its entries', async () => {
@@ -79,7 +79,7 @@ test('deletes an expense from its form', async () => {
 test('opens the refund from its expense', async () => {
   await openExpenses({ refunds: [buildRefund()] });
 
-  await pressControl(/^Refunds, Day/);
+  await pressControl(/Refunds Day/);
   await pressControl(/^Veio com defeito/);
 
   expect(await screen.findByText('Edit refund')).toBeOnTheScreen();

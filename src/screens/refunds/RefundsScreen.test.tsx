@@ -184,7 +184,7 @@ test('opens a refund from its expense', async () => {
   await renderApp({ refunds: [buildRefund({ amount: 50_00, reason: 'Cor errada' })] });
   await openTab('Expenses');
 
-  await pressControl(/^Refunds, Day/);
+  await pressControl(/Refunds Day/);
   await pressControl(/^Cor errada/);
 
   expect(await screen.findByLabelText('Refund amount')).toHaveDisplayValue('R$ 50,00');

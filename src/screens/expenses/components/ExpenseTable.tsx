@@ -37,12 +37,6 @@ export function ExpenseTable({ rows, onRowPress }: ExpenseTableProps): ReactNode
   function renderRow(row: ExpenseTableRow): ReactNode {
     const { category } = row;
     const name = category ? t(`expenses.categories.${category}`) : t('common.total');
-    const label = [
-      name,
-      ...EXPENSE_PERIODS.map(
-        period => `${t(`common.periods.${period}`)} ${formatMoney(row[period])}`,
-      ),
-    ].join(', ');
     const content = (
       <View style={[lineStyle, styles.row]}>
         <View style={styles.name}>
@@ -53,6 +47,7 @@ export function ExpenseTable({ rows, onRowPress }: ExpenseTableProps): ReactNode
           {EXPENSE_PERIODS.map((period, index) => (
             <Text
               key={period}
+              aria-label={`${t(`common.periods.${period}`)} ${formatMoney(row[period])}`}
               isTabular
               align="right"
               weight={category ? 'regular' : 'bold'}
@@ -66,11 +61,9 @@ export function ExpenseTable({ rows, onRowPress }: ExpenseTableProps): ReactNode
       </View>
     );
     return onRowPress ? (
-      <Touchable aria-label={label} onPress={() => onRowPress(category)}>
-        {content}
-      </Touchable>
+      <Touchable onPress={() => onRowPress(category)}>{content}</Touchable>
     ) : (
-      <View accessible role="group" aria-label={label}>
+      <View accessible role="group">
         {content}
       </View>
     );
