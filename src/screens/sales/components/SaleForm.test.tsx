@@ -186,8 +186,8 @@ test('keeps the fee through a change of its type and back', async () => {
   await fillField('Total sale value', '200,00');
   await fillField(FEE_LABEL, '4,35');
 
-  await pressControl('Fee as an amount', 'radio');
-  await pressControl('Fee as a percentage', 'radio');
+  await pressControl('Fee in R$', 'radio');
+  await pressControl('Fee in %', 'radio');
 
   expect(screen.getByLabelText(FEE_LABEL)).toHaveDisplayValue('4,35');
 });
@@ -233,6 +233,16 @@ describe('a repeat sale', () => {
       expect(screen.getByLabelText('Total sale value')).toHaveDisplayValue('R$ 256,00');
     },
   );
+
+  test('fills a cost that was typed and then erased', async () => {
+    await openNewSale(data);
+    await fillField('Cost per unit', '1,00');
+    await fillField('Cost per unit', '');
+
+    await pressControl('Repeat Fone sem fio');
+
+    expect(screen.getByLabelText('Cost per unit')).toHaveDisplayValue('R$ 50,00');
+  });
 
   test('keeps the values that were typed first', async () => {
     const services = await openNewSale(data);

@@ -14,6 +14,7 @@ import {
 import { toFeeValues, toPreviewAmounts, type SaleFormValues } from '../saleForm';
 
 export interface SaleAutofill {
+  /** Also fills the fields that the user emptied. */
   selectProduct(product: Product): void;
   /** Selecting a channel whose fee is known also replaces an edited fee. */
   toggleChannel(channelId: string): void;
@@ -61,8 +62,11 @@ export function useSaleAutofill(
   return {
     selectProduct(product) {
       productRef.current = product;
-      if (!form.getValues('grossValue')) {
-        editedFields.delete('grossValue');
+      for (const field of editedFields) {
+        const value = form.getValues(field);
+        if (value === null || value === '') {
+          editedFields.delete(field);
+        }
       }
       updateValues(fillProduct(form.getValues(), product, editedFields));
     },
@@ -80,7 +84,7 @@ export function useSaleAutofill(
     changeFeeType(feeType) {
       const amounts = toPreviewAmounts(form.getValues());
       if (feeType !== amounts.feeType) {
-        editedFields.add('feeType');
+        editedFields.add(feeType === 'amount' ? 'feeAmount' : 'feePercent');
         updateValues(toFeeValues(convertFee(amounts, feeType)));
       }
     },
