@@ -1,10 +1,11 @@
 import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
-import { View, type ScrollView } from 'react-native';
+import { useWindowDimensions, View, type ScrollView } from 'react-native';
+import { SPACING } from '../../theme/spacing';
 import { Chip } from './Chip';
 import { ChipRow } from './ChipRow';
 
-/** The distance from the row's left edge at which the selected chip rests, so that the previous one shows. */
-const SELECTED_CHIP_INSET = 96;
+/** The padding of a screen on both sides, plus that of a card after the selected chip. */
+const HORIZONTAL_PADDING = 3 * SPACING.lg;
 
 interface RadioChipsProps<Value> {
   options: readonly { value: Value; label: string }[];
@@ -19,14 +20,15 @@ export function RadioChips<Value extends string | null>({
   onPress,
 }: RadioChipsProps<Value>): ReactNode {
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const [offsets, setOffsets] = useState<ReadonlyMap<Value | null, number>>(new Map());
-  const selectedOffset = offsets.get(value);
+  const visibleWidth = useWindowDimensions().width - HORIZONTAL_PADDING;
+  const [rightEdges, setRightEdges] = useState<ReadonlyMap<Value | null, number>>(new Map());
+  const selectedRightEdge = rightEdges.get(value);
 
   useEffect(() => {
-    if (selectedOffset !== undefined) {
-      scrollRef.current?.scrollTo({ x: Math.max(selectedOffset - SELECTED_CHIP_INSET, 0) });
+    if (selectedRightEdge !== undefined) {
+      scrollRef.current?.scrollTo({ x: Math.max(selectedRightEdge - visibleWidth, 0) });
     }
-  }, [selectedOffset]);
+  }, [selectedRightEdge, visibleWidth]);
 
   return (
     <ChipRow scrollRef={scrollRef}>
@@ -34,7 +36,7 @@ export function RadioChips<Value extends string | null>({
         <View
           key={String(option.value)}
           onLayout={({ nativeEvent: { layout } }) =>
-            setOffsets(previous => new Map(previous).set(option.value, layout.x))
+            setRightEdges(previous => new Map(previous).set(option.value, layout.x + layout.width))
           }
         >
           <Chip

@@ -24,8 +24,7 @@ export const expenses = {
     amount: 'Valor da despesa',
     noteExample: 'Ex.: Conta de internet',
     category: 'Categoria',
-    materialNote:
-      '**Comprou material?** Se ele já entra no custo por unidade dos serviços, não lance aqui de novo.',
+    materialNote: '**Comprou material?** Se ele já está no custo dos serviços, não lance de novo.',
     stockNote:
       '**Comprou mercadoria?** Não lance aqui: ela entra no custo por unidade de cada venda.',
   },

@@ -10,7 +10,7 @@ export const refunds = {
     refunded: 'Devolvido',
     count_one: '{{count}} vez em {{year}}',
     count_other: '{{count, integer}} vezes em {{year}}',
-    recovered: 'Recuperado',
+    recovered: 'De volta',
     recoveredCaption: 'Estoque e taxas',
   },
   empty: {

@@ -14,7 +14,7 @@ export const sales = {
   services_one: 'Serviço',
   services_other: '{{count, integer}} serviços',
   company: 'Empresa',
-  cancelled: 'Cancelada',
+  cancelled: 'Cancelamento',
   refunded: 'Com devolução',
   refundedAmount: 'Devolvido: {{amount}}',
   afterRefunds: 'Após as devoluções',

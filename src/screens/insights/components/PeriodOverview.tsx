@@ -19,7 +19,7 @@ export function PeriodOverview({ period }: { period: Period }): ReactNode {
     <>
       <ProfitCard period={period} comparison={comparison} />
       <MissingCostNotice saleCount={current.missingCostCount} />
-      <Columns>
+      <Columns minColumnWidth={152}>
         <MetricTile
           icon="cash-multiple"
           tone="blue"
