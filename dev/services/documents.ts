@@ -62,6 +62,11 @@ export const documents: Documents = {
     return { path, name: file.name };
   },
   async viewFile(file) {
+    const needsPdfViewer =
+      file.mimeType === 'application/pdf' && !printableHtmlByPath.has(file.path);
+    if (needsPdfViewer && !navigator.pdfViewerEnabled) {
+      return 'noViewer';
+    }
     await openOrDownloadFile(file, 'tab');
     return 'opened';
   },

@@ -58,6 +58,8 @@ export const tours: Tour[] = [
       await fillField(page, t('sales.form.fee'), '19,9');
       await captureState('extremes');
       await pressControl(page, t('records.sales.save'));
+      await page.getByText(t('records.sales.saved')).click();
+      await pressControl(page, t('alerts.dismiss'));
       await captureState('extremes-dashboard');
       for (const tab of ['Sales', 'Expenses', 'Treasury'] as const) {
         await pressControl(page, t(`common.tabs.${tab}`), 'tab');
@@ -72,7 +74,7 @@ export const tours: Tour[] = [
     async visitStates({ page, t, captureState }) {
       await pressControl(page, t('common.tabs.Expenses'), 'tab');
       await captureState('table');
-      await pressControl(page, new RegExp(`^${t('common.total')},`));
+      await pressControl(page, new RegExp(`^${t('common.total')} `));
       await pressControl(page, t('common.periods.year'), 'radio');
       await captureState('entries');
       await pressControl(page, t('common.add'));

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { readImportFixture } from '../../importFiles';
 import {
   enterPin,
   fillField,
@@ -16,6 +17,20 @@ async function attachFile(page: Page, buttonName: string, name: string, content:
   await pressControl(page, buttonName);
   const buffer = Buffer.from(content, 'latin1');
   await (await fileChooser).setFiles({ name, mimeType: 'application/octet-stream', buffer });
+}
+
+async function removeStoredFiles(page: Page) {
+  await page.evaluate(
+    () =>
+      new Promise(resolve => {
+        const request = indexedDB.open('sobra-files');
+        request.onsuccess = () => {
+          const transaction = request.result.transaction('files', 'readwrite');
+          transaction.objectStore('files').clear();
+          transaction.oncomplete = resolve;
+        };
+      }),
+  );
 }
 
 async function pressText(page: Page, text: string) {
@@ -56,8 +71,20 @@ export const tours: Tour[] = [
       await captureState('delete');
       await pressControl(page, t('common.keep'));
       await pressControl(page, t('common.back'));
+      const attachmentLink = getControl(
+        page,
+        t('refunds.attachment.open', { name: 'comprovante.pdf' }),
+      );
+      await page.evaluate(() => {
+        Object.defineProperty(navigator, 'pdfViewerEnabled', { value: false });
+      });
+      await attachmentLink.click();
+      await captureState('no-viewer');
+      await pressControl(page, t('common.cancel'));
+      await removeStoredFiles(page);
+      await attachmentLink.click();
       await swipeLeft(page, /^Luminária/);
-      await captureState('swiped');
+      await captureState('missing-file');
     },
   },
   {
@@ -130,6 +157,24 @@ export const tours: Tour[] = [
       await pressControl(page, t('refunds.add'));
       await pressText(page, t('refunds.form.linkSale'));
       await captureState('picker');
+    },
+  },
+  {
+    name: 'imported-refund',
+    options: { scenario: 'cpf', today: '2026-03-31' },
+    async visitStates({ page, t, captureState }) {
+      const buffer = Buffer.from(readImportFixture('mercado-livre-sales.xlsx'));
+      await pressControl(page, t('dashboard.shortcuts.Import'));
+      page.once('filechooser', chooser =>
+        chooser.setFiles({ name: 'vendas.xlsx', mimeType: 'application/octet-stream', buffer }),
+      );
+      await pressControl(page, /^(Escolher|Choose) .*(arquivo|file)$/);
+      await pressControl(page, t('salesImport.review.import', { count: 10 }));
+      await pressControl(page, t('salesImport.done.viewSales'));
+      await pressControl(page, t('expenses.categories.refunds'));
+      await pressControl(page, new RegExp(`, ${t('refunds.types.return')}$`));
+      await scrollScreen(page, 280);
+      await captureState('form');
     },
   },
 ];
