@@ -5,6 +5,7 @@ import {
   pickDate,
   pressAndroidBack,
   pressControl,
+  pressInSheet,
   submitForm,
 } from '../../../test/actions';
 import { buildSale } from '../../../test/builders';
@@ -87,6 +88,14 @@ describe('prior revenue', () => {
     await findSheet('Does the total for March 2026 already include this sale?');
   }
 
+  async function openMarchSale(priorTotal: number) {
+    await renderApp({
+      sales: [buildSale({ date: '2026-03-10', grossValue: 200_00 })],
+      priorRevenue: buildPriorRevenueByMonth({ '2026-03': priorTotal }),
+    });
+    await pressControl(/^Fone sem fio/);
+  }
+
   test('monthly totals count in the ceiling after a restart', async () => {
     const services = await renderApp({ profile: { openingDate: '2026-08-03' } });
     await pressControl(/2 months of 2026 are blank/);
@@ -129,17 +138,24 @@ describe('prior revenue', () => {
   });
 
   test('lowering a sale that used up the total returns the difference to it', async () => {
-    await renderApp({
-      sales: [buildSale({ date: '2026-03-10', grossValue: 200_00 })],
-      priorRevenue: buildPriorRevenueByMonth({ '2026-03': 0 }),
-    });
-    await pressControl(/^Fone sem fio/);
+    await openMarchSale(0);
 
     await fillField('Total sale value', '20,00');
     await pressControl('Save sale');
     await pressControl('Yes, put it back');
 
     await expectCardText(/R\$ 200,00of/);
+  });
+
+  test('deleting a sale that was taken out of the total returns it', async () => {
+    await openMarchSale(800_00);
+
+    await pressControl('Delete sale');
+    await pressInSheet('Delete this sale?', 'Delete sale');
+    await pressControl('Yes, put it back');
+
+    await screen.findByText('Sale deleted');
+    await expectCardText(/R\$ 1\.000,00of/);
   });
 
   test('dismissing the question keeps the form', async () => {

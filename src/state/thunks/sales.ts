@@ -39,13 +39,19 @@ export function editSale(
   };
 }
 
-/** Deletes `sale` with its refunds. */
-export function deleteSale(sale: Sale): AppThunk<Promise<boolean>> {
+/** Deletes `sale` with its refunds, in one commit with `otherActions`. */
+export function deleteSale(
+  sale: Sale,
+  ...otherActions: UnknownAction[]
+): AppThunk<Promise<boolean>> {
   return (dispatch, getState) =>
     dispatch(
-      commitLedgerChanges({
-        sales: { removed: [sale] },
-        refunds: { removed: selectSaleRefunds(getState(), sale.id) },
-      }),
+      commitLedgerChanges(
+        {
+          sales: { removed: [sale] },
+          refunds: { removed: selectSaleRefunds(getState(), sale.id) },
+        },
+        ...otherActions,
+      ),
     );
 }

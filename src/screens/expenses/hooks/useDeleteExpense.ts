@@ -11,7 +11,7 @@ export function useDeleteExpense(): (expense: Expense) => Promise<boolean> {
     const description = expense.note ?? t(`expenses.categories.${expense.category}`);
     return confirmDeletion(
       t('expenses.deleteMessage', { description, amount: formatMoney(expense.amount) }),
-      deleteExpense(expense),
+      () => deleteExpense(expense),
     );
   };
 }

@@ -7,7 +7,7 @@ import { subtractFromPriorRevenue, listRevenueChanges } from '../../../domain/ta
 import { sumBreakdown } from '../../../domain/tax/revenue';
 import { formatMoney } from '../../../i18n/formatters';
 import { useDateFormat } from '../../../i18n/useDateFormat';
-import { useAppSelector } from '../../../state/hooks';
+import { useAppStore } from '../../../state/hooks';
 import { priorRevenueSaved } from '../../../state/slices/priorRevenue';
 
 /**
@@ -22,12 +22,12 @@ export function usePriorRevenueQuestion(): (
   const { t } = useTranslation();
   const { formatDate } = useDateFormat();
   const { requestAnswer } = useConfirmation();
-  const priorRevenue = useAppSelector(state => state.priorRevenue);
+  const store = useAppStore();
 
   return async (input, previousSale) => {
     const actions: UnknownAction[] = [];
     for (const { month, amount, sale } of listRevenueChanges(input, previousSale)) {
-      const entry = priorRevenue[month];
+      const entry = store.getState().priorRevenue[month];
       const total = entry ? sumBreakdown(entry.revenue) : 0;
       // A total of zero includes no sale, but it can be what subtracting this sale left.
       if (!entry || (total === 0 && amount > 0)) {

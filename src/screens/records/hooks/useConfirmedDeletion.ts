@@ -5,16 +5,24 @@ import type { RecordKind } from '../../../domain/storedData';
 import { useAppDispatch } from '../../../state/hooks';
 import type { AppThunk } from '../../../state/store';
 
-/** Returns a function that asks with `message`, dispatches `deletion` if the user agrees, and resolves whether it did. */
+type Deletion = AppThunk<Promise<boolean>>;
+
+/**
+ * Returns a function that asks with `message`, dispatches the result of `prepareDeletion` if the user agrees, and
+ * resolves whether it did. `prepareDeletion` resolves null to keep the record.
+ */
 export function useConfirmedDeletion(
   kind: RecordKind,
-): (message: string, deletion: AppThunk<Promise<boolean>>) => Promise<boolean> {
+): (
+  message: string,
+  prepareDeletion: () => Deletion | Promise<Deletion | null>,
+) => Promise<boolean> {
   const { t } = useTranslation();
   const { confirmAction } = useConfirmation();
   const dispatch = useAppDispatch();
   const reportSave = useSaveFeedback();
 
-  return async (message, deletion) => {
+  return async (message, prepareDeletion) => {
     const isConfirmed = await confirmAction({
       icon: 'trash-can-outline',
       isDestructive: true,
@@ -23,9 +31,10 @@ export function useConfirmedDeletion(
       confirmLabel: t(`records.${kind}.delete`),
       cancelLabel: t('common.keep'),
     });
-    if (isConfirmed) {
+    const deletion = isConfirmed ? await prepareDeletion() : null;
+    if (deletion) {
       reportSave(await dispatch(deletion), t(`records.${kind}.deleted`));
     }
-    return isConfirmed;
+    return deletion !== null;
   };
 }

@@ -15,6 +15,6 @@ export function useDeleteRefund(): (refund: Refund) => Promise<boolean> {
     const message = attachment
       ? t('refunds.deleteMessageWithFile', { amount, name: attachment.name })
       : t('refunds.deleteMessage', { amount });
-    return confirmDeletion(message, deleteRefund(refund));
+    return confirmDeletion(message, () => deleteRefund(refund));
   };
 }

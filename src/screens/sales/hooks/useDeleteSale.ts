@@ -4,12 +4,14 @@ import { formatMoney } from '../../../i18n/formatters';
 import { useAppStore } from '../../../state/hooks';
 import { selectSaleRefunds } from '../../../state/selectors/records';
 import { deleteSale } from '../../../state/thunks/sales';
+import { usePriorRevenueQuestion } from '../../limits/hooks/usePriorRevenueQuestion';
 import { useConfirmedDeletion } from '../../records/hooks/useConfirmedDeletion';
 
 export function useDeleteSale(): (sale: Sale) => Promise<boolean> {
   const { t } = useTranslation();
   const store = useAppStore();
   const confirmDeletion = useConfirmedDeletion('sales');
+  const resolvePriorRevenue = usePriorRevenueQuestion();
 
   return sale => {
     const refundCount = selectSaleRefunds(store.getState(), sale.id).length;
@@ -22,6 +24,9 @@ export function useDeleteSale(): (sale: Sale) => Promise<boolean> {
     if (refundCount > 0) {
       sentences.push(t('sales.deleteRefunds', { count: refundCount }));
     }
-    return confirmDeletion(sentences.join(' '), deleteSale(sale));
+    return confirmDeletion(sentences.join(' '), async () => {
+      const actions = await resolvePriorRevenue(undefined, sale);
+      return actions && deleteSale(sale, ...actions);
+    });
   };
 }

@@ -8,8 +8,7 @@ export function useDeleteWithdrawal(): (withdrawal: Withdrawal) => Promise<boole
   const { t } = useTranslation();
   const confirmDeletion = useConfirmedDeletion('withdrawals');
   return withdrawal =>
-    confirmDeletion(
-      t('treasury.deleteMessage', { amount: formatMoney(withdrawal.amount) }),
+    confirmDeletion(t('treasury.deleteMessage', { amount: formatMoney(withdrawal.amount) }), () =>
       deleteWithdrawal(withdrawal),
     );
 }
