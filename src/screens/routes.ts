@@ -39,7 +39,7 @@ export type StackRoutes = {
   ExpenseEntries: { category: ExpenseCategory | null; date: IsoDate };
   Refunds: undefined;
   SalePicker: { refundId?: string; saleId?: string };
-  Reports: undefined;
+  Reports: { year: number } | undefined;
   Import: undefined;
   MissingCosts: undefined;
   PriceCalculator: undefined;
@@ -61,7 +61,7 @@ export type StackRoutes = {
   PriorRevenue: { year: number };
   DasGuide: { year: number } | undefined;
   // CPF mode only.
-  IncomeLimit: undefined;
+  IncomeLimit: { month: Month } | undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

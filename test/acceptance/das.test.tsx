@@ -33,12 +33,12 @@ test('check 5: an unpaid month past its due date is overdue until it is marked p
   await renderApp({ dasPayments: buildDasPayments('2025-03', '2026-07') });
   await pressControl(/^DAS for August/);
 
-  await pressControl('August, R$ 82,05, Was due 21 Sep, Overdue');
+  await pressControl('August, R$ 82,05, Overdue, Was due 21 Sep');
   await pressInSheet('DAS for August 2026', 'Mark paid');
 
   expect(
     await screen.findByRole('button', {
-      name: 'August, R$ 82,05, Due date 21 Sep, paid 14 Oct, Paid',
+      name: 'August, R$ 82,05, Paid, Due date 21 Sep, paid 14 Oct',
     }),
   ).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type TextStyle } from 'react-native';
 import { Bar } from 'react-native-progress';
 import { createStyles, useTheme } from '../../theme/theme';
 import { Text } from './Text';
@@ -15,6 +15,14 @@ interface ProgressBarProps {
   tone?: keyof typeof FILL_COLORS;
   /** A reference point on the bar, such as today's position in the year. */
   marker?: { fraction: number; label: string };
+}
+
+/** Near either end of the bar, moves the marker's centered label inwards so that it does not overhang. */
+function getLabelShift(fraction: number): TextStyle | undefined {
+  const offsetFromCenter = fraction - 0.5;
+  return Math.abs(offsetFromCenter) > 0.45
+    ? { transform: [{ translateX: `${-offsetFromCenter * 100}%` }] }
+    : undefined;
 }
 
 export function ProgressBar({
@@ -48,7 +56,7 @@ export function ProgressBar({
       />
       {marker && (
         <View style={[styles.marker, { left: `${marker.fraction * 100}%` }]}>
-          <Text variant="compact" color="tertiary">
+          <Text variant="compact" color="tertiary" style={getLabelShift(marker.fraction)}>
             {marker.label}
           </Text>
           <View style={styles.markerLine} />

@@ -21,12 +21,8 @@ export const das: Translations['das'] = {
     paid: 'Paid for {{year}}',
     outstanding: 'To pay, before late charges',
   },
-  next: {
-    overdue_one: 'Overdue',
-    overdue_other: '{{count}} overdue',
-    remaining_one: 'Tomorrow',
-    remaining_other: 'In {{count}} days',
-  },
+  overdueCount_one: 'Overdue',
+  overdueCount_other: '{{count}} overdue',
   notice: {
     due_zero: '{{month}} is due today',
     due_one: '{{month}} is due tomorrow',

@@ -9,6 +9,9 @@ export const dashboard: Translations['dashboard'] = {
   expenses: 'Expenses: {{amount}}',
   hideAmounts: 'Hide amounts',
   showAmounts: 'Show amounts',
+  remainingDays_zero: 'Today',
+  remainingDays_one: 'Tomorrow',
+  remainingDays_other: 'In {{count}} days',
   shortcuts: {
     Import: 'Import',
     PriceCalculator: 'Set a price',

@@ -153,6 +153,11 @@ export const limits: Translations['limits'] = {
       'It covers only what individuals pay you. It is an estimate: cash-book deductions may lower it and other income may raise it. Issue the DARF in Receita Federal’s Carnê-Leão.',
     unavailable: 'Sobra has no tax table for this month, so it gives no estimate.',
   },
+  darf: {
+    title: 'Carnê-Leão for {{month}}',
+    amount: 'About {{amount}}',
+    deadline: 'by {{date}}',
+  },
   months: {
     title: 'Months of {{year}}',
     tax: 'Tax {{amount}}',

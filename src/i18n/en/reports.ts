@@ -14,6 +14,10 @@ export const reports: Translations['reports'] = {
   missingTaxId: '**Add your {{name}}**',
   fillEmptyMonths_one: '**Fill in the blank month**',
   fillEmptyMonths_other: '**Fill in {{count}} blank months**',
+  declaration: {
+    title: 'Declaration for {{year}}',
+    deadline: 'DASN-SIMEI · by {{date}}',
+  },
   noViewer: {
     title: 'No app on this phone opens PDFs',
     message: 'Share or save the PDF to print it from another device.',

@@ -19,12 +19,8 @@ export const das = {
     paid: 'Pago pelos meses de {{year}}',
     outstanding: 'A pagar, sem multa e juros',
   },
-  next: {
-    overdue_one: 'Atrasado',
-    overdue_other: '{{count}} atrasados',
-    remaining_one: 'Amanhã',
-    remaining_other: 'Em {{count}} dias',
-  },
+  overdueCount_one: 'Atrasado',
+  overdueCount_other: '{{count}} atrasados',
   notice: {
     due_zero: '{{month}} vence hoje',
     due_one: '{{month}} vence amanhã',

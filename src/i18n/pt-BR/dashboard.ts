@@ -7,6 +7,9 @@ export const dashboard = {
   expenses: 'Despesas: {{amount}}',
   hideAmounts: 'Esconder valores',
   showAmounts: 'Mostrar valores',
+  remainingDays_zero: 'Hoje',
+  remainingDays_one: 'Amanhã',
+  remainingDays_other: 'Em {{count}} dias',
   shortcuts: {
     Import: 'Importar',
     PriceCalculator: 'Calcular preço',

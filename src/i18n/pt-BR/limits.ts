@@ -151,6 +151,11 @@ export const limits = {
       'Vale só para o que você recebe de pessoas físicas. É uma estimativa: deduções do livro-caixa podem baixar o valor, e outras rendas podem aumentar. Emita o DARF no Carnê-Leão da Receita Federal.',
     unavailable: 'O Sobra não tem a tabela do imposto deste mês, por isso não faz a estimativa.',
   },
+  darf: {
+    title: 'Carnê-Leão de {{month}}',
+    amount: 'Cerca de {{amount}}',
+    deadline: 'até {{date}}',
+  },
   months: {
     title: 'Meses de {{year}}',
     tax: 'Imposto {{amount}}',

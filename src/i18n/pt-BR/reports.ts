@@ -12,6 +12,10 @@ export const reports = {
   missingTaxId: '**Informe seu {{name}}**',
   fillEmptyMonths_one: '**Preencher o mês em branco**',
   fillEmptyMonths_other: '**Preencher {{count}} meses em branco**',
+  declaration: {
+    title: 'Declaração de {{year}}',
+    deadline: 'DASN-SIMEI · até {{date}}',
+  },
   noViewer: {
     title: 'Nenhum app abre PDF neste celular',
     message: 'Envie ou salve o PDF para imprimir em outro aparelho.',

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { pressControl } from '../../../test/actions';
 import { buildExpense, buildRefund, buildSale } from '../../../test/builders';
+import { createFakeServices } from '../../../test/fakes/services';
 import { renderApp } from '../../../test/renderApp';
+import { extractReportText } from '../../../test/reports';
 
 const DATA = {
   sales: [
@@ -47,4 +49,35 @@ test('marks profit as provisional while a sale has no cost', async () => {
 
   expect(screen.getByText('Provisional profit in October')).toBeOnTheScreen();
   expect(screen.getByText('1 sale has no cost')).toBeOnTheScreen();
+});
+
+test("leads to the previous year's summary while its declaration is due", async () => {
+  await renderApp(DATA, createFakeServices({ today: '2027-05-10' }));
+
+  await pressControl(/^Declaration for 2026, .*31 May, In 21 days$/);
+
+  expect(extractReportText(screen.getByLabelText('Report preview').props.children)).toMatch(
+    /Ano-calendário 2026 .* Receita bruta total R\$ 275,00/,
+  );
+});
+
+describe("the previous month's Carnê-Leão", () => {
+  const data = {
+    profile: { mode: 'CPF' },
+    sales: [buildSale({ date: '2026-09-10', grossValue: 7_607_20 })],
+  };
+
+  test('leads to its DARF', async () => {
+    await renderApp(data);
+
+    await pressControl('Carnê-Leão for September, About R$ 1.016,27, by 30 Oct, In 16 days');
+
+    expect(screen.getByText(/^DARF of R\$ 1\.016,27/)).toBeOnTheScreen();
+  });
+
+  test('is not shown after its due date', async () => {
+    await renderApp(data, createFakeServices({ today: '2026-10-31' }));
+
+    expect(screen.queryByText('Carnê-Leão for September')).toBeNull();
+  });
 });

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AmountsHiddenContext } from '../../components/hooks/useMoneyFormat';
 import { useContentPadding } from '../../components/layout/useContentPadding';
 import { useAppSelector } from '../../state/hooks';
+import { selectMode } from '../../state/selectors/profile';
 import { selectHasSales, selectMissingCostCount } from '../../state/selectors/sales';
 import { GRADIENTS } from '../../theme/colors';
 import { SPACING } from '../../theme/spacing';
@@ -12,7 +13,9 @@ import { createStyles } from '../../theme/theme';
 import { BackupReminder } from '../backup/components/BackupReminder';
 import { NextDasCard } from '../das/components/NextDasCard';
 import { MissingCostNotice } from '../import/components/MissingCostNotice';
+import { DarfCard } from '../limits/components/DarfCard';
 import { LimitCard } from '../limits/components/LimitCard';
+import { DeclarationCard } from '../reports/components/DeclarationCard';
 import { FirstSalePrompt } from '../sales/components/FirstSalePrompt';
 import { DashboardHeader, TILE_OVERLAP } from './components/DashboardHeader';
 import { ProfitChartCard } from './components/ProfitChartCard';
@@ -34,6 +37,7 @@ export function DashboardScreen(): ReactNode {
   const padding = useContentPadding();
   const styles = useStyles();
   const amountsHidden = useAppSelector(state => state.preferences.amountsHidden);
+  const mode = useAppSelector(selectMode);
   const hasSales = useAppSelector(selectHasSales);
   const missingCostCount = useAppSelector(selectMissingCostCount);
 
@@ -48,7 +52,8 @@ export function DashboardScreen(): ReactNode {
             <MissingCostNotice saleCount={missingCostCount} />
             {!hasSales && <FirstSalePrompt />}
             <LimitCard />
-            <NextDasCard />
+            {mode === 'MEI' ? <NextDasCard /> : <DarfCard />}
+            {mode === 'MEI' && <DeclarationCard />}
             <Shortcuts />
             <BackupReminder />
             {hasSales && <ProfitChartCard />}

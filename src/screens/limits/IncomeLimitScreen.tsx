@@ -10,6 +10,7 @@ import { selectIncomeStatus } from '../../state/selectors/limits';
 import { selectCurrentMonth } from '../../state/selectors/session';
 import { NotificationInvite } from '../alerts/components/NotificationInvite';
 import { LedgerPeriodStepper } from '../records/components/LedgerPeriodStepper';
+import type { ScreenProps } from '../routes';
 import { ExemptionCard } from './components/ExemptionCard';
 import { IncomeMonths } from './components/IncomeMonths';
 import { IncomeNote } from './components/IncomeNote';
@@ -18,10 +19,10 @@ import { LimitSummary } from './components/LimitSummary';
 import { MonthlyLimitSheet } from './components/MonthlyLimitSheet';
 import { getIncomeTone } from './limitTone';
 
-export function IncomeLimitScreen(): ReactNode {
+export function IncomeLimitScreen({ route }: ScreenProps<'IncomeLimit'>): ReactNode {
   const { t } = useTranslation();
   const currentMonth = useAppSelector(selectCurrentMonth);
-  const [month, setMonth] = useState(currentMonth);
+  const [month, setMonth] = useState(route.params?.month ?? currentMonth);
   const [isEditing, setIsEditing] = useState(false);
   const status = useAppSelector(state => selectIncomeStatus(state, month));
   const { estimate } = status;

@@ -19,19 +19,20 @@ import { buildReport } from '../../services/reports/report';
 import { useAppSelector } from '../../state/hooks';
 import { selectReportSources } from '../../state/selectors/reports';
 import { SPACING } from '../../theme/spacing';
+import type { ScreenProps } from '../routes';
 import { EmptyMonthsNotice } from './components/EmptyMonthsNotice';
 import { MissingTaxIdNotice } from './components/MissingTaxIdNotice';
 import { ReportPreview } from './components/ReportPreview';
 import { useReportDelivery } from './hooks/useReportDelivery';
 
-export function ReportsScreen(): ReactNode {
+export function ReportsScreen({ route }: ScreenProps<'Reports'>): ReactNode {
   const { t } = useTranslation();
   const sources = useAppSelector(selectReportSources, shallowEqual);
   const firstMonth = getFirstReportMonth(sources);
   const lastMonth = getMonth(sources.today);
-  const [unit, setUnit] = useState<TaxPeriod['unit']>('month');
+  const [unit, setUnit] = useState<TaxPeriod['unit']>(route.params ? 'year' : 'month');
   const [month, setMonth] = useState(lastMonth);
-  const [year, setYear] = useState(() => getInitialReportYear(sources));
+  const [year, setYear] = useState(() => route.params?.year ?? getInitialReportYear(sources));
 
   const period = useMemo<TaxPeriod>(
     () => (unit === 'month' ? { unit, month } : { unit, year }),

@@ -37,7 +37,7 @@ export function DasMonthRow({ row, onPress }: { row: DasRow; onPress(): void }):
     row.paidOn && t('das.paidOn', { date: formatDay(row.paidOn) }),
     row.isEstimate && t('das.estimated'),
   ].filter(Boolean);
-  const labelParts = [monthName, amountText, ...details, t(`das.status.${row.status}`)];
+  const labelParts = [monthName, amountText, t(`das.status.${row.status}`), ...details];
 
   return (
     <Touchable
