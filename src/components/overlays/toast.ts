@@ -21,10 +21,11 @@ export interface ToastEntry extends ToastContent {
 }
 
 let entries: readonly ToastEntry[] = [];
+const timerBySlot = new Map<ToastEntry['slot'], ReturnType<typeof setTimeout>>();
 
 function handleHide(): void {
   const hiddenEntries = entries;
-  entries = [];
+  clearEntries();
   hiddenEntries.forEach(entry => entry.onDismiss?.());
 }
 
@@ -37,7 +38,8 @@ function showEntries(nextEntries: readonly ToastEntry[]): void {
   Toast.show({
     type: 'stack',
     props: { entries },
-    visibilityTime: Math.max(...entries.map(entry => VISIBILITY_MS[entry.type])),
+    // The library restarts its timer only after a render, so an earlier toast's timer could hide a new entry.
+    autoHide: false,
     onHide: handleHide,
   });
 }
@@ -46,11 +48,17 @@ function addEntry(entry: ToastEntry): void {
   const { slot, title, message } = entry;
   const otherEntries = entries.filter(other => other.slot !== slot);
   showEntries(slot === 'banner' ? [entry, ...otherEntries] : [...otherEntries, entry]);
+  clearTimeout(timerBySlot.get(slot));
+  timerBySlot.set(
+    slot,
+    setTimeout(() => dismissEntry(entry), VISIBILITY_MS[entry.type]),
+  );
   AccessibilityInfo.announceForAccessibility(message ? `${title}. ${message}` : title);
 }
 
 function removeEntry(entry: ToastEntry): void {
   if (entries.includes(entry)) {
+    clearTimeout(timerBySlot.get(entry.slot));
     showEntries(entries.filter(other => other !== entry));
   }
 }
@@ -62,6 +70,7 @@ export function dismissEntry(entry: ToastEntry): void {
 
 /** For a host that unmounts: the library then hides its toast without calling `onHide`. */
 export function clearEntries(): void {
+  timerBySlot.forEach(timer => clearTimeout(timer));
   entries = [];
 }
 
