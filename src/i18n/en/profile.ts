@@ -33,6 +33,7 @@ export const profile: Translations['profile'] = {
   },
   errors: {
     nameRequired: 'Enter the name.',
+    taxIdRequired: 'Enter the {{document}}.',
     taxIdInvalid: 'This {{document}} is not valid. Check each digit.',
     openingDateRequired: 'Choose the opening date.',
     openingDateTooLate: 'The opening cannot be after this year.',

@@ -31,6 +31,7 @@ export const profile = {
   },
   errors: {
     nameRequired: 'Informe o nome.',
+    taxIdRequired: 'Informe o {{document}}.',
     taxIdInvalid: 'Esse {{document}} não é válido. Confira cada dígito.',
     openingDateRequired: 'Escolha a data de abertura.',
     openingDateTooLate: 'A abertura não pode ser depois deste ano.',

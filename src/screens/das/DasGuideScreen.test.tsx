@@ -87,6 +87,29 @@ test("an estimated year's label ends when the owner confirms the amount", async 
   expect(screen.queryByText(/estimate/)).toBeNull();
 });
 
+test('the activities chosen in setup set the amount', async () => {
+  await launchApp(createFakeServices());
+  await pressControl('Get started');
+  await pressControl(/^Service/, 'checkbox');
+  await pressControl('Continue');
+  await fillMeiFields('2026-09-01');
+  await pressControl('Continue');
+
+  await completeSecuritySteps('1234');
+
+  expect(screen.getByLabelText(/^DAS for September, R\$ 87,05/)).toBeOnTheScreen();
+});
+
+test('setup does not continue without an activity', async () => {
+  await launchApp(createFakeServices());
+  await pressControl('Get started');
+
+  await pressControl(/^Resale/, 'checkbox');
+  await pressControl('Continue');
+
+  expect(await screen.findByText(/at least one activity/)).toBeOnTheScreen();
+});
+
 test('the notice opens an overdue month of another year', async () => {
   const { '2025-06': _unpaid, ...dasPayments } = PAID_THROUGH_AUGUST;
   await renderApp({ dasPayments });

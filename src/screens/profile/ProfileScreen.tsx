@@ -12,6 +12,7 @@ import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectProfile } from '../../state/selectors/profile';
 import { selectToday } from '../../state/selectors/session';
 import { saveProfile } from '../../state/thunks/setup';
+import { ActivitiesField } from './components/ActivitiesField';
 import { ProfileFields } from './components/ProfileFields';
 import { buildProfileFormValues, createProfileSchema } from './profileForm';
 
@@ -40,6 +41,7 @@ export function ProfileScreen(): ReactNode {
         footer={<Button label={t('common.save')} isLoading={isSaving} onPress={handleSave} />}
       >
         <ProfileFields control={form.control} />
+        <ActivitiesField control={form.control} />
       </ScrollBody>
     </StackScreen>
   );

@@ -11,7 +11,7 @@ import type { ProfileAnswers } from '../../state/thunks/setup';
 const fieldsSchema = z.object({
   mode: z.enum(MODES),
   displayName: z.string().trim().min(1, withMessage('profile.errors.nameRequired')),
-  taxId: z.string(),
+  taxId: z.string().min(1, withMessage('profile.errors.taxIdRequired')),
   activities: z.array(z.enum(ACTIVITIES)).min(1, withMessage('profile.errors.activityRequired')),
   openingDate: z.string(),
   /** Null when the DAS is up to date. */

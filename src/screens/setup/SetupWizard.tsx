@@ -10,6 +10,7 @@ import { MODES, type Mode } from '../../domain/records';
 import { useAppDispatch, useAppSelector } from '../../state/hooks';
 import { selectToday } from '../../state/selectors/session';
 import { completeSetup, type ProfileAnswers } from '../../state/thunks/setup';
+import { ActivitiesField } from '../profile/components/ActivitiesField';
 import { ProfileFields } from '../profile/components/ProfileFields';
 import { buildProfileFormValues, createProfileSchema } from '../profile/profileForm';
 import { ContinueFooter } from './components/ContinueFooter';
@@ -40,10 +41,14 @@ export function SetupWizard({ onBack }: { onBack(): void }): ReactNode {
     }
   }
 
+  async function confirmMode(): Promise<void> {
+    setIsModeChosen(await form.trigger('activities'));
+  }
+
   if (!isModeChosen) {
     return (
       <StepScreen key="mode" stepNumber={1} stepCount={STEP_COUNT} onBack={onBack}>
-        <ScrollBody footer={<ContinueFooter onPress={() => setIsModeChosen(true)} />}>
+        <ScrollBody footer={<ContinueFooter onPress={confirmMode} />}>
           <Headline title={t('setup.mode.title')} message={t('setup.mode.message')} />
           {MODES.map(option => (
             <OptionCard
@@ -55,6 +60,7 @@ export function SetupWizard({ onBack }: { onBack(): void }): ReactNode {
               onPress={() => selectMode(option)}
             />
           ))}
+          <ActivitiesField control={form.control} />
         </ScrollBody>
       </StepScreen>
     );

@@ -24,7 +24,7 @@ export function ActivitiesField({
   return (
     <>
       <SectionTitle title={t('profile.activities')} detail={t('profile.activitiesHint')} />
-      <FieldMessage error={error} />
+      {value.length === 0 && <FieldMessage error={error} />}
       <ListCard>
         {ACTIVITIES.map(activity => {
           const isChecked = value.includes(activity);

@@ -11,7 +11,6 @@ import { formatTaxId, TAX_ID_NAMES } from '../../../domain/taxId';
 import { useAppSelector } from '../../../state/hooks';
 import { selectToday } from '../../../state/selectors/session';
 import type { ProfileFormValues } from '../profileForm';
-import { ActivitiesField } from './ActivitiesField';
 import { DasHistoryField } from './DasHistoryField';
 
 const MAX_NAME_LENGTH = 80;
@@ -25,48 +24,45 @@ export function ProfileFields({ control }: { control: FormControl<ProfileFormVal
   const year = getYear(today);
 
   return (
-    <>
-      <Card>
-        <TextField
+    <Card>
+      <TextField
+        control={control}
+        name="displayName"
+        label={t(`profile.name.${mode}`)}
+        autoCapitalize="words"
+        maxLength={MAX_NAME_LENGTH}
+      />
+      <TextField
+        control={control}
+        name="taxId"
+        label={TAX_ID_NAMES[mode]}
+        errorValues={{ document: TAX_ID_NAMES[mode] }}
+        formatText={text => formatTaxId(mode, text)}
+        placeholder={formatTaxId(mode, '0'.repeat(14))}
+        keyboardType={mode === 'MEI' ? 'default' : 'number-pad'}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        isLast
+      />
+      {mode === 'MEI' && (
+        <DateField
           control={control}
-          name="displayName"
-          label={t(`profile.name.${mode}`)}
-          autoCapitalize="words"
-          maxLength={MAX_NAME_LENGTH}
+          name="openingDate"
+          label={t('profile.openingDate')}
+          hint={t('profile.openingDateHint')}
+          today={today}
+          minimumDate={MIN_OPENING_DATE}
+          maximumDate={`${year}-12-31`}
         />
-        <TextField
-          control={control}
-          name="taxId"
-          label={TAX_ID_NAMES[mode]}
-          errorValues={{ document: TAX_ID_NAMES[mode] }}
-          formatText={text => formatTaxId(mode, text)}
-          placeholder={formatTaxId(mode, '0'.repeat(14))}
-          keyboardType={mode === 'MEI' ? 'default' : 'number-pad'}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          isLast
-        />
-        {mode === 'MEI' && (
-          <DateField
-            control={control}
-            name="openingDate"
-            label={t('profile.openingDate')}
-            hint={t('profile.openingDateHint')}
-            today={today}
-            minimumDate={MIN_OPENING_DATE}
-            maximumDate={`${year}-12-31`}
-          />
-        )}
-        {mode === 'MEI' && <DasHistoryField control={control} />}
-        <MoneyField
-          control={control}
-          name="limit"
-          label={t(`profile.limit.${mode}`, { year })}
-          hint={t(`profile.limitHint.${mode}`)}
-          isLast
-        />
-      </Card>
-      <ActivitiesField control={control} />
-    </>
+      )}
+      {mode === 'MEI' && <DasHistoryField control={control} />}
+      <MoneyField
+        control={control}
+        name="limit"
+        label={t(`profile.limit.${mode}`, { year })}
+        hint={t(`profile.limitHint.${mode}`)}
+        isLast
+      />
+    </Card>
   );
 }
