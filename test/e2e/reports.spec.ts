@@ -44,11 +44,12 @@ function buildExtremeData(mode: 'MEI' | 'CPF'): DataOverrides {
     profile: {
       mode,
       displayName: 'W'.repeat(80),
-      openingDate: '2026-10-02',
+      openingDate: '2026-09-02',
       annualCeilingByYear: { 2026: MAX_CENTS },
     },
     sales: [
       buildSale({ date: '2026-10-01', unitCost: null }),
+      buildSale({ date: '2026-08-31' }),
       ...descriptions.map(description => buildSale({ description, grossValue: MAX_CENTS })),
     ],
     refunds: [buildRefund({ activity: 'service', amount: MAX_CENTS })],

@@ -64,10 +64,9 @@ const SCREEN_STYLES = html`<style media="screen">
   .columns th, .columns td { padding: 6px 4px; }
   .entries tr { display: flex; flex-wrap: wrap; gap: 2px 6px; margin: 0 -4px; padding: 6px 4px; }
   .entries thead { position: sticky; top: 0; }
-  .entries .description { order: -1; flex: 1 1 calc(100vw - 5.4em - 56px); min-width: 8em; }
-  .entries .date { flex: 0 0 5.4em; text-align: right; }
+  .entries .description { flex: 1 1 calc(100vw - 5.4em - 56px); min-width: 8em; }
+  .entries .date { flex: 0 0 5.4em; }
   .entries .amount { flex-basis: 4em; }
-  .entries .amount:not(:last-child) { text-align: left; }
   .entries .plain .description + .amount { color: var(--green); }
   .tiles { flex-wrap: wrap; margin-top: 12px; }
   .tiles div { flex: 1 1 auto; }
