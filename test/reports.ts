@@ -1,9 +1,10 @@
 import type { IsoDate } from '../src/domain/dates';
 import type { TaxPeriod, ReportSources } from '../src/domain/reports/period';
-import { createEmptyBreakdown, type RevenueBreakdown } from '../src/domain/tax/revenue';
+import type { RevenueBreakdown } from '../src/domain/tax/revenue';
 import { buildReport } from '../src/services/reports/report';
 import { buildStoredData, type DataOverrides } from './builders';
 import { TEST_TODAY } from './fakes/services';
+import { buildPriorEntry } from './priorRevenue';
 
 export const OCTOBER = { unit: 'month', month: '2026-10' } as const;
 export const YEAR_2026 = { unit: 'year', year: 2026 } as const;
@@ -14,7 +15,7 @@ export function buildReportSources(data: DataOverrides = {}, today: IsoDate = TE
 
 /** Returns a `priorRevenue` map with one entry. */
 export function buildPriorRevenue(month: string, revenue: Partial<RevenueBreakdown>) {
-  return { [month]: { id: month, revenue: { ...createEmptyBreakdown(), ...revenue } } };
+  return { [month]: buildPriorEntry(month, revenue) };
 }
 
 /** Returns the text that a reader sees in a report's `html`, with single spaces. */

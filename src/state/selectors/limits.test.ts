@@ -14,6 +14,7 @@ import {
   selectPriorRevenueMonths,
   selectYearToComplete,
 } from './priorRevenue';
+import { selectYearToDeclare } from './reports';
 
 async function createState(data: DataOverrides, today = '2026-10-14') {
   const { store } = await createTestStore(data, createFakeServices({ today }));
@@ -128,6 +129,19 @@ describe('empty months', () => {
     expect(selectPriorRevenueMonths(state, 2026)).toEqual(['2026-02', '2026-09']);
   });
 });
+
+test.each([
+  ['2027-05-31', '2026-12-20', 2026],
+  ['2027-06-01', '2026-12-20', null],
+  ['2027-02-01', '2027-01-05', null],
+])(
+  'on %s the year to declare of an MEI opened on %s is %s',
+  async (today, openingDate, expected) => {
+    expect(selectYearToDeclare(await createState({ profile: { openingDate } }, today))).toBe(
+      expected,
+    );
+  },
+);
 
 describe('selectIncomeStatus', () => {
   test("owes no tax past the owner's limit while within the legal exemption", async () => {

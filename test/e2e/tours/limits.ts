@@ -43,7 +43,6 @@ export const tours: Tour[] = [
     name: 'ceiling',
     options: { scenario: 'mei' },
     async visitStates({ page, t, captureState }) {
-      await captureState('card');
       await pressControl(page, CEILING_CARD);
       await captureState('year');
       await pressControl(page, /(dezembro|December): R\$/);
@@ -64,8 +63,13 @@ export const tours: Tour[] = [
     name: 'ceiling-january',
     options: { scenario: 'mei', today: '2027-01-08' },
     async visitStates({ page, t, captureState }) {
+      await page.getByText(t('reports.declaration.title', { year: 2026 })).hover();
+      await captureState('declaration');
+      await submitSale(page, t, '21.000,00', '2026-12-18');
       await pressControl(page, CEILING_CARD);
       await captureState('year');
+      await pressControl(page, t('common.previous.year'));
+      await captureState('excess');
       await pressControl(page, t('common.back'));
       await pressControl(page, t('settings.title'));
       await pressControl(page, new RegExp(`^${t('settings.limits')},`));
@@ -95,6 +99,10 @@ export const tours: Tour[] = [
       await pressControl(page, CEILING_CARD);
       await captureState('exceeded');
       await pressControl(page, t('common.back'));
+      await pressControl(page, t('dashboard.shortcuts.Reports'));
+      await pressControl(page, t('reports.units.year'), 'radio');
+      await captureState('report');
+      await pressControl(page, t('common.back'));
       await pressControl(page, 'CPF', 'radio');
       await submitSale(page, t, '5.020,00', '2026-08-02');
       await dismissAlerts(page, t);
@@ -118,6 +126,7 @@ export const tours: Tour[] = [
       await captureState('edit');
       await pressControl(page, /^(Usar o valor da lei|Use the legal figure)/);
       await pressControl(page, t('common.back'));
+      await submitSale(page, t, '3.000,00', '2026-09-28');
       await submitSale(page, t, '4.800,00', '2026-10-13');
       await dismissAlerts(page, t);
       await captureState('card-taxed');
