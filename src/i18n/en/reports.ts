@@ -16,6 +16,7 @@ export const reports: Translations['reports'] = {
   fillEmptyMonths_other: '**Fill in {{count}} blank months**',
   declaration: {
     title: 'Declaration for {{year}}',
+    excess: 'Over the limit',
     deadline: 'DASN-SIMEI · by {{date}}',
   },
   noViewer: {

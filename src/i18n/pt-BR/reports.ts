@@ -14,6 +14,7 @@ export const reports = {
   fillEmptyMonths_other: '**Preencher {{count}} meses em branco**',
   declaration: {
     title: 'Declaração de {{year}}',
+    excess: 'Acima do limite',
     deadline: 'DASN-SIMEI · até {{date}}',
   },
   noViewer: {

@@ -61,6 +61,14 @@ test("leads to the previous year's summary while its declaration is due", async 
   );
 });
 
+test('says that the year to declare ended over the ceiling', async () => {
+  const sales = [buildSale({ grossValue: 81_000_01 })];
+
+  await renderApp({ sales }, createFakeServices({ today: '2027-01-08' }));
+
+  expect(screen.getByLabelText(/^Declaration for 2026, .*Over the limit$/)).toBeOnTheScreen();
+});
+
 describe("the previous month's Carnê-Leão", () => {
   const data = {
     profile: { mode: 'CPF' },

@@ -35,7 +35,7 @@ function renderEmptyMonthsNotice({ hasRecords, emptyMonths }: MeiAnnualReport): 
     return false;
   }
   const months = emptyMonths.length === 1 ? '1 mês' : `${emptyMonths.length} meses`;
-  return renderNotice(`Há ${months} sem registro (†). Confira antes de declarar.`);
+  return renderNotice(`Há ${months} em branco. Confira antes de declarar.`);
 }
 
 function renderDeclarationRows(label: string, { amount, split }: DeclarationFigure): HtmlValue {

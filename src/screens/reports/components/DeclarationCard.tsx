@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { getDeclarationDueDate } from '../../../domain/tax/declaration';
 import { useDateFormat } from '../../../i18n/useDateFormat';
 import { useAppSelector } from '../../../state/hooks';
+import { selectCeilingStatus } from '../../../state/selectors/limits';
 import { selectYearToDeclare } from '../../../state/selectors/reports';
 import { DeadlineCard } from '../../dashboard/components/DeadlineCard';
+import { getCeilingTone } from '../../limits/limitTone';
 import { useStackNavigation } from '../../routes';
 
 /** Leads to the previous year's DASN-SIMEI summary until that declaration falls due. */
@@ -13,7 +15,8 @@ export function DeclarationCard(): ReactNode {
   const { formatDate } = useDateFormat();
   const navigation = useStackNavigation();
   const year = useAppSelector(selectYearToDeclare);
-  if (year === null) {
+  const status = useAppSelector(state => (year === null ? null : selectCeilingStatus(state, year)));
+  if (year === null || !status) {
     return null;
   }
 
@@ -26,6 +29,7 @@ export function DeclarationCard(): ReactNode {
         t('reports.declaration.deadline', { date: formatDate(dueDate, 'numericDayMonth') }),
       ]}
       dueDate={dueDate}
+      warning={getCeilingTone(status) === 'red' ? t('reports.declaration.excess') : undefined}
       onPress={() => navigation.navigate('Reports', { year })}
     />
   );
