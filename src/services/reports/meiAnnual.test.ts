@@ -38,7 +38,7 @@ test('lists prior revenue in its month', () => {
 test('marks the ended months that have no sale and no total', () => {
   const text = buildReportText(DATA_AROUND_OPENING, YEAR_2026);
 
-  expect(text).toContain('Há 2 meses em branco');
+  expect(text).toContain('† Mês sem venda registrada');
   expect(text.match(/\w+(?= † 0,00)/g)).toEqual(['Agosto', 'Setembro']);
 });
 

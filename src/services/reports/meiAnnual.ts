@@ -30,14 +30,6 @@ import {
   renderSectionTitle,
 } from './parts';
 
-function renderEmptyMonthsNotice({ hasRecords, emptyMonths }: MeiAnnualReport): HtmlValue {
-  if (!hasRecords || emptyMonths.length === 0) {
-    return false;
-  }
-  const months = emptyMonths.length === 1 ? '1 mês' : `${emptyMonths.length} meses`;
-  return renderNotice(`Há ${months} em branco. Confira antes de declarar.`);
-}
-
 function renderDeclarationRows(label: string, { amount, split }: DeclarationFigure): HtmlValue {
   return [
     renderFigureRow(label, formatCents(amount), 'total'),
@@ -88,7 +80,8 @@ function renderRevenueNotes(report: MeiAnnualReport): HtmlValue {
     ...report.months.flatMap(month => [month.goods, month.services]),
   ];
   return renderNotes([
-    report.emptyMonths.length > 0 && '† Mês sem venda registrada e sem total informado.',
+    report.emptyMonths.length > 0 &&
+      '† Mês sem venda registrada e sem total informado. Confira antes de declarar.',
     ...listRevenueNotes(report, revenues),
     splits.some(split => split.total < 0) &&
       'Uma receita que fecha o ano negativa entra na declaração como R$ 0,00.',
@@ -164,7 +157,6 @@ export function renderMeiAnnual(sources: ReportSources, year: number): ReportCon
     pages: [
       [
         renderEmptyNotice(report),
-        renderEmptyMonthsNotice(report),
         renderDeclaration(report, year),
         renderMonths(report),
         renderRevenueNotes(report),

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useMeasuredWidth } from '../../../components/hooks/useMeasuredWidth';
 import { Text } from '../../../components/ui/Text';
 import { Touchable } from '../../../components/ui/Touchable';
@@ -36,28 +36,24 @@ export function CumulativeChart({
     const point = plotProps.points[index];
     const isSelected = month === plotProps.selectedMonth;
     const monthName = formatDate(month, 'shortMonth');
-    const label = (
-      <Text
-        variant="compact"
-        align="center"
-        color={isSelected ? 'text' : 'tertiary'}
-        weight={isSelected ? 'semibold' : 'regular'}
-      >
-        {isNarrow ? monthName.charAt(0).toUpperCase() : monthName}
-      </Text>
-    );
-    return point ? (
-      <Touchable
-        key={month}
-        aria-label={describePoint(point)}
-        onPress={() => onSelect(month)}
-        style={[styles.column, isSelected && styles.selected]}
-      >
-        {label}
-      </Touchable>
-    ) : (
-      <View key={month} aria-hidden style={styles.column}>
-        {label}
+    return (
+      <View key={month} style={[styles.column, isSelected && styles.selected]}>
+        <Text
+          aria-hidden
+          variant="compact"
+          align="center"
+          color={isSelected ? 'text' : 'tertiary'}
+          weight={isSelected ? 'semibold' : 'regular'}
+        >
+          {isNarrow ? monthName.charAt(0).toUpperCase() : monthName}
+        </Text>
+        {point && (
+          <Touchable
+            aria-label={describePoint(point)}
+            onPress={() => onSelect(month)}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
       </View>
     );
   }
