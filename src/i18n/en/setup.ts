@@ -28,12 +28,11 @@ export const setup: Translations['setup'] = {
     message: 'You can switch later in one tap, without losing anything.',
     MEI: {
       title: 'I am an MEI',
-      description:
-        'I have a CNPJ. I want to track the annual ceiling, the DAS and the declaration.',
+      description: 'I have a CNPJ and pay the DAS monthly.',
     },
     CPF: {
       title: 'I am self-employed',
-      description: 'I use my CPF. I want to track the monthly exemption and the cash book.',
+      description: 'I use only my CPF.',
     },
   },
   profile: {

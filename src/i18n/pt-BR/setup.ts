@@ -26,11 +26,11 @@ export const setup = {
     message: 'Dá para trocar depois com um toque, sem perder nada.',
     MEI: {
       title: 'Sou MEI',
-      description: 'Tenho CNPJ. Quero acompanhar o limite anual, o DAS e a declaração.',
+      description: 'Tenho CNPJ e pago o DAS todo mês.',
     },
     CPF: {
       title: 'Trabalho por conta própria',
-      description: 'Uso meu CPF. Quero acompanhar a isenção do mês e o livro-caixa.',
+      description: 'Uso só o meu CPF.',
     },
   },
   profile: {
