@@ -16,7 +16,7 @@ export async function openNewRefund() {
 export async function attachPdf(services: FakeServices, name: string) {
   services.documents.enqueuePick(name, PDF_CONTENT);
   await pressControl(/^(Attach a|Replace the) file$/);
-  await screen.findByRole('button', { name: `Open ${name}` });
+  await screen.findByRole('button', { name: new RegExp(`^Open ${name}`) });
 }
 
 /** Saves a return of 50,00 with `receipt.pdf`, and ends on the list of refunds. */

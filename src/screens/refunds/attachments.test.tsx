@@ -15,7 +15,7 @@ async function renderFormWithPdf() {
 
 function expectFormUnchanged() {
   expect(screen.getByLabelText('Refund amount')).toHaveDisplayValue('R$ 50,00');
-  expect(screen.getByRole('button', { name: 'Open receipt.pdf' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Open receipt\.pdf/ })).toBeOnTheScreen();
 }
 
 test('explains a refused file and keeps the form', async () => {
@@ -62,7 +62,7 @@ test('disables saving while a file is being picked', async () => {
 
 test('leaves no file when a form with a viewed attachment is discarded', async () => {
   const services = await renderFormWithPdf();
-  await pressControl('Open receipt.pdf');
+  await pressControl(/^Open receipt\.pdf/);
   await waitFor(() => expect(services.documents.viewedFiles).toHaveLength(1));
 
   await pressControl('Back');
@@ -75,7 +75,7 @@ test('offers sharing when no app can view the file', async () => {
   const services = await renderFormWithPdf();
   services.documents.hasViewer = false;
 
-  await pressControl('Open receipt.pdf');
+  await pressControl(/^Open receipt\.pdf/);
   await pressInSheet('No app opens this file', 'Share the file');
 
   expect(services.documents.sharedFiles).toMatchObject([{ mimeType: 'application/pdf' }]);
@@ -86,7 +86,7 @@ test('reports a stored file that is missing', async () => {
   await addRefundWithPdf(services);
   services.fileSystem.files.clear();
 
-  await pressControl('Open receipt.pdf');
+  await pressControl(/^Open receipt\.pdf/);
 
   expect(await screen.findByText('The file is missing')).toBeOnTheScreen();
 });
@@ -96,7 +96,7 @@ test('reports a stored file that is damaged', async () => {
   await addRefundWithPdf(services);
   services.fileSystem.files.forEach(content => content.fill(0));
 
-  await pressControl('Open receipt.pdf');
+  await pressControl(/^Open receipt\.pdf/);
 
   expect(await screen.findByText('The file could not be opened')).toBeOnTheScreen();
 });

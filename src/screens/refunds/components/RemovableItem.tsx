@@ -35,8 +35,7 @@ export function RemovableItem({
   return (
     <View style={styles.row}>
       <Touchable
-        aria-label={pressLabel}
-        accessibilityHint={subtitle}
+        aria-label={`${pressLabel}, ${subtitle}`}
         aria-busy={isBusy}
         disabled={isBusy}
         onPress={onPress}
