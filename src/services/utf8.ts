@@ -1,9 +1,12 @@
 import type { Bytes } from '../platform/types';
 
+const encoder = new TextEncoder();
+const decoder = new TextDecoder();
+
 export function encodeUtf8(text: string): Bytes {
-  return new TextEncoder().encode(text);
+  return encoder.encode(text);
 }
 
 export function decodeUtf8(bytes: Uint8Array): string {
-  return new TextDecoder().decode(bytes);
+  return decoder.decode(bytes);
 }
