@@ -11,7 +11,7 @@ import { nodeCrypto } from '../../../test/fakes/services';
 import { listRecords } from '../../domain/collection';
 import type { RootState } from '../../state/rootReducer';
 import { exportBackup } from '../../state/thunks/backup';
-import { splitIntoPartitions } from '../storage/partitions';
+import { splitIntoEntries } from './dataEntries';
 import { decodeUtf8 } from '../utf8';
 
 const DOCUMENT = readFileSync(join(__dirname, '../../../docs/backup-format.md'), 'utf8');
@@ -47,14 +47,14 @@ afterAll(() => rmSync(directory, { recursive: true }));
 
 test('the documented script reads every record', () => {
   const { security, backupStatus, session, _persist, ...data } = state;
-  const expectedPartitions = splitIntoPartitions(data);
+  const expectedPartitions = splitIntoEntries(data);
 
-  const partitions = [...expectedPartitions.keys()].map(name => [
+  const dataEntries = [...expectedPartitions.keys()].map(name => [
     name,
     JSON.parse(readEntry(name).toString()),
   ]);
 
-  expect(partitions).toEqual([...expectedPartitions]);
+  expect(dataEntries).toEqual([...expectedPartitions]);
 });
 
 test('the documented script reads an attachment of several frames', () => {

@@ -16,7 +16,7 @@ import {
 import type { RecordByKind, RecordKind } from '../../domain/storedData';
 import type { Bytes } from '../../platform/types';
 import { decodeJson } from '../storage/json';
-import { isRecordKind, joinPartitions, type Partitions } from '../storage/partitions';
+import { isRecordKind, joinEntries, type DataEntries } from './dataEntries';
 import type { BackupData } from './backupData';
 import { assertIntact, BackupError } from './BackupError';
 
@@ -57,8 +57,8 @@ function isFieldName(name: string): name is keyof typeof FIELD_SCHEMAS {
   return FIELD_NAMES.includes(name);
 }
 
-/** Returns whether a backup holds the storage partition named `name`. */
-export function isBackupPartition(name: string): boolean {
+/** Returns whether a backup holds the entry named `name`. */
+export function isDataEntryName(name: string): boolean {
   const [field = ''] = name.split('/');
   return isFieldName(field) || isRecordKind(field);
 }
@@ -75,8 +75,8 @@ export function parseJsonEntry<Value>(
   }
 }
 
-/** Returns the validated value of the partition named `name`. */
-export function parsePartition(name: string, content: Bytes): unknown {
+/** Returns the validated value of the entry named `name`. */
+export function parseDataEntry(name: string, content: Bytes): unknown {
   if (isFieldName(name)) {
     return parseJsonEntry<unknown>(FIELD_SCHEMAS[name], name, content);
   }
@@ -90,8 +90,8 @@ export function parsePartition(name: string, content: Bytes): unknown {
   return records;
 }
 
-/** Joins the results of `parsePartition`. */
-export function joinParsedPartitions(partitions: Partitions): BackupData {
-  FIELD_NAMES.forEach(name => assertIntact(partitions.has(name), `entry ${name} is missing`));
-  return joinPartitions(partitions) as BackupData;
+/** Joins the results of `parseDataEntry`. */
+export function joinParsedEntries(dataEntries: DataEntries): BackupData {
+  FIELD_NAMES.forEach(name => assertIntact(dataEntries.has(name), `entry ${name} is missing`));
+  return joinEntries(dataEntries) as BackupData;
 }

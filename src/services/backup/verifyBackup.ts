@@ -1,5 +1,5 @@
 import { MAX_ATTACHMENT_BYTES } from '../attachments/attachmentFiles';
-import type { Partitions } from '../storage/partitions';
+import type { DataEntries } from './dataEntries';
 import {
   ATTACHMENT_ENTRY_PREFIX,
   listReferencedAttachments,
@@ -14,7 +14,7 @@ import { assertIntact } from './BackupError';
 import { assertConsistentLedger } from './consistency';
 import { readEntries, type ProgressListener } from './entryReader';
 import { deriveBackupKey, type BackupFile, type BackupKey, type BackupServices } from './header';
-import { joinParsedPartitions, parseJsonEntry, parsePartition } from './parseEntries';
+import { joinParsedEntries, parseJsonEntry, parseDataEntry } from './parseEntries';
 
 /** A backup that passed every check. Its attachments stay in `file` until it is restored. */
 export interface VerifiedBackup {
@@ -43,7 +43,7 @@ export async function verifyBackup(
 ): Promise<VerifiedBackup> {
   const key = await deriveBackupKey(services.crypto, passphrase, file.header);
   const entryNames = new Set<string>();
-  const partitions: Partitions = new Map();
+  const dataEntries: DataEntries = new Map();
   const attachmentPaths: string[] = [];
   let metadata: BackupMetadata | undefined;
 
@@ -61,13 +61,13 @@ export async function verifyBackup(
         );
         attachmentPaths.push(name.slice(ATTACHMENT_ENTRY_PREFIX.length));
       } else {
-        partitions.set(name, parsePartition(name, content));
+        dataEntries.set(name, parseDataEntry(name, content));
       }
     },
   });
 
   assertIntact(metadata, `entry ${METADATA_ENTRY_NAME} is missing`);
-  const data = joinParsedPartitions(partitions);
+  const data = joinParsedEntries(dataEntries);
   assertConsistentLedger(data);
   assertAttachmentsMatch(data, [...attachmentPaths, ...metadata.missingAttachmentPaths]);
   return { file, key, data, summary: summarizeBackup(data, metadata) };

@@ -4,7 +4,7 @@ import { readAttachment } from '../attachments/attachmentFiles';
 import type { Cipher } from '../crypto/cipher';
 import { createCachePath } from '../files/cache';
 import { encodeJson } from '../storage/json';
-import { splitIntoPartitions } from '../storage/partitions';
+import { splitIntoEntries } from './dataEntries';
 import {
   ATTACHMENT_ENTRY_PREFIX,
   listReferencedAttachments,
@@ -17,10 +17,10 @@ import {
 import type { ProgressListener } from './entryReader';
 import { createEntryWriter } from './entryWriter';
 import { createBackupKey, type BackupServices } from './header';
-import { isBackupPartition } from './parseEntries';
+import { isDataEntryName } from './parseEntries';
 
 const ITERATION_COUNT = 600_000;
-/** For progress only: the number of partitions that take about as long to write as one attachment. */
+/** For progress only: the number of dataEntries that take about as long to write as one attachment. */
 const ATTACHMENT_WEIGHT = 10;
 
 export interface BackupOptions {
@@ -47,9 +47,9 @@ async function writeEntries(
   { data, cipher, today }: BackupSource,
   { passphrase, iterationCount = ITERATION_COUNT, onProgress }: BackupOptions,
 ): Promise<BackupMetadata> {
-  const partitions = [...splitIntoPartitions(data)].filter(([name]) => isBackupPartition(name));
+  const dataEntries = [...splitIntoEntries(data)].filter(([name]) => isDataEntryName(name));
   const attachmentPaths = listReferencedAttachments(data);
-  const totalWeight = partitions.length + attachmentPaths.length * ATTACHMENT_WEIGHT;
+  const totalWeight = dataEntries.length + attachmentPaths.length * ATTACHMENT_WEIGHT;
   let writtenWeight = 0;
 
   function advanceProgress(weight: number): void {
@@ -59,7 +59,7 @@ async function writeEntries(
 
   const key = await createBackupKey(services.crypto, passphrase, iterationCount);
   const writer = await createEntryWriter(services, path, key);
-  for (const [name, value] of partitions) {
+  for (const [name, value] of dataEntries) {
     await writer.writeEntry(name, encodeJson(value));
     advanceProgress(1);
   }

@@ -31,13 +31,10 @@ const READ_FAILURES: Record<string, (services: FakeServices) => unknown> = {
     services.keyStorage.writeKey(Buffer.alloc(32).toString('base64')),
   'the manifest is missing': services => services.keyValueStorage.rows.delete(MANIFEST_KEY),
   'a row is missing': services =>
-    services.keyValueStorage.rows.delete(findRowKey(services, 'sales/')),
+    services.keyValueStorage.rows.delete(findRowKey(services, '2026-10')),
   "a row holds another row's value": services => {
     const { rows } = services.keyValueStorage;
-    rows.set(
-      findRowKey(services, 'sales/2026-09'),
-      rows.get(findRowKey(services, 'sales/2026-10'))!,
-    );
+    rows.set(findRowKey(services, '2026-09'), rows.get(findRowKey(services, '2026-10'))!);
   },
 };
 

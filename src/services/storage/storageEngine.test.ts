@@ -35,9 +35,7 @@ test('with 10,000 records, saving a sale writes only its month and the manifest,
 
   await store.dispatch(addSale(buildSale()));
 
-  expect(writes.map(Object.keys)).toEqual([
-    [expect.stringMatching(/^sales\/2026-10\//), 'manifest'],
-  ]);
+  expect(writes.map(Object.keys)).toEqual([[expect.stringMatching(/^2026-10\//), 'manifest']]);
   expect(Object.entries(writes[0]).join('').length).toBeLessThan(120_000);
 });
 
@@ -89,7 +87,7 @@ test("removes a month's rows with its last record", async () => {
 
   await store.dispatch(deleteSale(sale));
 
-  expect([...services.keyValueStorage.rows.keys()].filter(key => key.startsWith('sales/'))).toEqual(
+  expect([...services.keyValueStorage.rows.keys()].filter(key => key.startsWith('2026-'))).toEqual(
     [],
   );
 });
