@@ -1,5 +1,5 @@
 import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 
 /** A local calendar date, `YYYY-MM-DD`. Values sort and compare as strings. */
 export type IsoDate = string;
@@ -57,7 +57,8 @@ export function shiftMonth(month: Month, monthCount: number): Month {
 
 /** Returns the days from `startDate` to `endDate`, negative when `endDate` is earlier. */
 export function countDays(startDate: IsoDate, endDate: IsoDate): number {
-  return differenceInCalendarDays(toLocalNoon(endDate), toLocalNoon(startDate));
+  // A date without a time parses as UTC, where every day has the same length.
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 
 /** Lists the months from `firstMonth` through `lastMonth` in ascending order. */

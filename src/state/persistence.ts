@@ -14,13 +14,14 @@ interface Persistence {
   stopRetrying(): void;
 }
 
-/** Connects redux-persist to `database`, and reports the outcome of every write to `onSettled`. */
+/** Connects redux-persist to `database`, and calls `onOutcomeChange` when writes begin or cease to fail. */
 export function createPersistence(
   { initialData, engine }: Database,
-  onSettled: (isStored: boolean) => void,
+  onOutcomeChange: (isStored: boolean) => void,
 ): Persistence {
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
+  let wasStored = true;
 
   function stopRetrying(): void {
     isStopped = true;
@@ -36,7 +37,10 @@ export function createPersistence(
     if (!isStored && !isStopped) {
       retryTimer = setTimeout(commitStagedData, RETRY_INTERVAL_MS);
     }
-    onSettled(isStored);
+    if (isStored !== wasStored) {
+      wasStored = isStored;
+      onOutcomeChange(isStored);
+    }
     return isStored;
   }
 

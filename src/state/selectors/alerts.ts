@@ -12,10 +12,12 @@ import { selectCeilingStatus, selectIncomeStatus } from './limits';
 import { selectMode } from './profile';
 import { selectCurrentMonth, selectCurrentYear } from './session';
 
+const selectDasAlerts = createSelector([selectDasSources], listDasAlerts);
+
 const selectMeiAlerts = createSelector(
-  [(state: RootState) => selectCeilingStatus(state, selectCurrentYear(state)), selectDasSources],
-  (ceilingStatus, dasSources) =>
-    ceilingStatus ? [...listCeilingAlerts(ceilingStatus), ...listDasAlerts(dasSources)] : [],
+  [(state: RootState) => selectCeilingStatus(state, selectCurrentYear(state)), selectDasAlerts],
+  (ceilingStatus, dasAlerts) =>
+    ceilingStatus ? [...listCeilingAlerts(ceilingStatus), ...dasAlerts] : [],
 );
 
 const selectCpfAlerts = createSelector(
