@@ -6,11 +6,7 @@ export const channels: Translations['channels'] = {
   add: 'Add a channel',
   save: 'Save channel',
   saved: 'Channel saved',
-  delete: 'Delete channel',
-  deleted: 'Channel deleted',
-  deleteQuestion: 'Delete the channel “{{name}}”?',
-  deleteMessage:
-    'It is no longer offered for new sales or in the price calculator. Past sales stay as they are.',
+  deleteMessage: '“{{name}}” is no longer offered for new sales. Past sales do not change.',
   note: 'Choose a channel on a sale and its fee is filled in. **Changing a fee does not change past sales.**',
   fee: {
     value: 'Fee of {{fee}}',

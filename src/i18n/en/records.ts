@@ -44,4 +44,9 @@ export const records: Translations['records'] = {
     delete: 'Delete withdrawal',
     deleted: 'Withdrawal deleted',
   },
+  channels: {
+    deleteQuestion: 'Delete this channel?',
+    delete: 'Delete channel',
+    deleted: 'Channel deleted',
+  },
 };

@@ -4,11 +4,8 @@ export const channels = {
   add: 'Adicionar canal',
   save: 'Salvar canal',
   saved: 'Canal salvo',
-  delete: 'Excluir canal',
-  deleted: 'Canal excluído',
-  deleteQuestion: 'Excluir o canal “{{name}}”?',
   deleteMessage:
-    'Ele sai das próximas vendas e da calculadora de preço. As vendas já registradas ficam como estão.',
+    '“{{name}}” deixa de aparecer nas novas vendas. As vendas já registradas não mudam.',
   note: 'Escolha o canal ao registrar uma venda e a taxa já vem preenchida. **Mudar uma taxa não altera as vendas antigas.**',
   fee: {
     value: 'Taxa de {{fee}}',

@@ -42,4 +42,9 @@ export const records = {
     delete: 'Excluir retirada',
     deleted: 'Retirada excluída',
   },
+  channels: {
+    deleteQuestion: 'Excluir este canal?',
+    delete: 'Excluir canal',
+    deleted: 'Canal excluído',
+  },
 };

@@ -67,7 +67,7 @@ test('deletes a channel after confirmation', async () => {
   await openChannels();
 
   await requestRowDeletion(/^Shopee/);
-  await pressInSheet('Delete the channel “Shopee”?', 'Delete channel');
+  await pressInSheet('Delete this channel?', 'Delete channel');
   await screen.findByText('Channel deleted');
 
   expect(screen.queryByRole('button', { name: /^Shopee/ })).toBeNull();

@@ -7,9 +7,8 @@ import type { FileAction } from '../../../components/ui/FileActions';
 import { useServices } from '../../../platform/ServicesContext';
 import type { OutgoingFile } from '../../../platform/types';
 import { useAppStore } from '../../../state/hooks';
-import { selectIsLocked } from '../../../state/selectors/session';
 import type { AppThunk } from '../../../state/store';
-import { useStackNavigation } from '../../routes';
+import { useIsScreenVisible } from '../../records/hooks/useIsScreenVisible';
 
 interface ExportDelivery {
   runningAction: FileAction | null;
@@ -21,14 +20,13 @@ export function useExportDelivery(writeFile: AppThunk<Promise<OutgoingFile>>): E
   const { t } = useTranslation();
   const { documents, haptics } = useServices();
   const store = useAppStore();
-  const navigation = useStackNavigation();
+  const isScreenVisible = useIsScreenVisible();
   const reportSave = useSaveFeedback();
   const [lastAction, setLastAction] = useState<FileAction | null>(null);
 
   async function runFileAction(action: FileAction): Promise<void> {
     const file = await store.dispatch(writeFile);
-    // A file that finishes late must open nothing above the lock or another screen.
-    if (selectIsLocked(store.getState()) || !navigation.isFocused()) {
+    if (!isScreenVisible()) {
       return;
     }
     if (action === 'share') {

@@ -12,7 +12,7 @@ type Deletion = AppThunk<Promise<boolean>>;
  * resolves whether it did. `prepareDeletion` resolves null to keep the record.
  */
 export function useConfirmedDeletion(
-  kind: RecordKind,
+  kind: RecordKind | 'channels',
 ): (
   message: string,
   prepareDeletion: () => Deletion | Promise<Deletion | null>,

@@ -1,15 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '../../../components/hooks/useAsyncAction';
+import { useSaveFeedback } from '../../../components/hooks/useSaveFeedback';
 import { useConfirmation } from '../../../components/overlays/ConfirmationProvider';
 import { presentToast } from '../../../components/overlays/toast';
 import type { FileAction } from '../../../components/ui/FileActions';
 import { useServices } from '../../../platform/ServicesContext';
 import type { OutgoingFile } from '../../../platform/types';
 import { writeReportPdf, type Report } from '../../../services/reports/report';
-import { useAppStore } from '../../../state/hooks';
-import { selectIsLocked } from '../../../state/selectors/session';
-import { useStackNavigation } from '../../routes';
+import { useIsScreenVisible } from '../../records/hooks/useIsScreenVisible';
 
 /** `print` opens the system's PDF viewer, because Android's share sheet may have no Print entry. */
 type ReportAction = FileAction | 'print';
@@ -24,15 +23,10 @@ interface ReportDelivery {
 export function useReportDelivery(report: Report): ReportDelivery {
   const { t } = useTranslation();
   const services = useServices();
-  const store = useAppStore();
-  const navigation = useStackNavigation();
+  const isScreenVisible = useIsScreenVisible();
+  const reportSave = useSaveFeedback();
   const { confirmAction } = useConfirmation();
   const [runningAction, setRunningAction] = useState<ReportAction | null>(null);
-
-  /** A PDF that finishes late must open nothing above the lock or another screen. */
-  function isScreenVisible(): boolean {
-    return navigation.isFocused() && !selectIsLocked(store.getState());
-  }
 
   async function runAction(action: ReportAction, file: OutgoingFile): Promise<void> {
     switch (action) {
@@ -41,8 +35,7 @@ export function useReportDelivery(report: Report): ReportDelivery {
         break;
       case 'save':
         if ((await services.documents.saveFile(file)) === 'saved') {
-          services.haptics.triggerFeedback('success');
-          presentToast('success', { title: t('reports.saved') });
+          reportSave(true, t('reports.saved'));
         }
         break;
       case 'print':
