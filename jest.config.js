@@ -23,7 +23,11 @@ const UNTRANSPILED_PACKAGES = [
 ];
 
 const sharedConfig = {
-  transform: { '\\.(js|mjs|ts|tsx)$': 'babel-jest' },
+  transform: {
+    // A library's Jest setup files need babel-jest, which hoists `jest.mock`.
+    '/node_modules/(?!.*jest).*\\.(js|mjs|ts|tsx)$': '<rootDir>/test/setup/libraryTransformer.js',
+    '\\.(js|mjs|ts|tsx)$': 'babel-jest',
+  },
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
 };
 

@@ -28,6 +28,8 @@ export default defineConfig({
     actionTimeout: 20_000,
     viewport: { width: 390, height: 844 },
     contextOptions: { reducedMotion: 'reduce' },
+    // Otherwise the server compresses 15 MB again for every test.
+    extraHTTPHeaders: { 'Accept-Encoding': 'identity' },
     timezoneId: 'America/Sao_Paulo',
     launchOptions: {
       executablePath: findChromium(),
