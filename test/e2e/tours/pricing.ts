@@ -49,12 +49,12 @@ export const tours: Tour[] = [
       await captureState('errors');
       const confirmButton = page
         .getByRole('dialog')
-        .getByRole('button', { name: t('channels.delete') });
-      await pressControl(page, t('channels.delete'));
+        .getByRole('button', { name: t('records.channels.delete') });
+      await pressControl(page, t('records.channels.delete'));
       await captureState('delete');
       await confirmButton.click();
       await pressControl(page, /^Pix/);
-      await pressControl(page, t('channels.delete'));
+      await pressControl(page, t('records.channels.delete'));
       await confirmButton.click();
       await captureState('empty');
     },
