@@ -20,6 +20,8 @@ export function ScrollBody({ children, footer, isCentered }: ScrollBodyProps): R
     <>
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + SPACING.xxl}
+        // Lets a hardware keyboard scroll a screen that has only text.
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         style={styles.scroll}
         contentContainerStyle={styles.scrollContent}

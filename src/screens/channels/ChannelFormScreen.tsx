@@ -67,7 +67,7 @@ export function ChannelFormScreen({ route }: ScreenProps<'ChannelForm'>): ReactN
           <Button
             variant="dangerText"
             icon="trash-can-outline"
-            label={t('channels.delete')}
+            label={t('records.channels.delete')}
             onPress={handleDelete}
           />
         )}

@@ -52,13 +52,13 @@ export function fillProduct(
   product: Product,
   editedFields: ReadonlySet<SaleField>,
 ): SaleFormValues {
-  const keptFields = [...editedFields].filter(field => field !== 'description');
+  const preservedFields = [...editedFields].filter(field => field !== 'description');
   if (FEE_FIELDS.some(field => editedFields.has(field))) {
-    keptFields.push(...FEE_FIELDS);
+    preservedFields.push(...FEE_FIELDS);
   }
   return {
     ...toSaleFormValues({ date: values.date, activity: values.activity, ...product }),
-    ...Object.fromEntries(keptFields.map(field => [field, values[field]])),
+    ...Object.fromEntries(preservedFields.map(field => [field, values[field]])),
   };
 }
 
