@@ -2,11 +2,12 @@ import { HIGH_VOLUME_RESELLER } from '../../../dev/scenarios/businesses';
 import { generateData } from '../../../dev/scenarios/generateData';
 import { buildSale, buildStoredData, buildWithdrawal } from '../../../test/builders';
 import { createFakeServices, TEST_TODAY } from '../../../test/fakes/services';
+import { injectFault } from '../../../test/faultInjection';
 import { createTestStore, openStore } from '../../../test/store';
-import { listRecords } from '../../domain/collection';
+import { createCollection, listRecords } from '../../domain/collection';
 import { getFirstDate, listMonths } from '../../domain/dates';
 import type { StoredData } from '../../domain/storedData';
-import { addSale, deleteSale } from '../../state/thunks/sales';
+import { addSale } from '../../state/thunks/sales';
 import { openDatabase } from './database';
 
 async function storeData(data: StoredData) {
@@ -81,15 +82,30 @@ test('a failure in the second storage call of a commit leaves the previous data'
   expect((await openDatabase(services)).initialData).toEqual(previousData);
 });
 
-test("removes a month's rows with its last record", async () => {
-  const sale = buildSale();
-  const { store, services } = await createTestStore({ sales: [sale] });
-
-  await store.dispatch(deleteSale(sale));
-
-  expect([...services.keyValueStorage.rows.keys()].filter(key => key.startsWith('2026-'))).toEqual(
-    [],
+test('a month that loses one kind of record keeps the others', async () => {
+  const services = await storeData(
+    buildStoredData({ sales: [buildSale()], withdrawals: [buildWithdrawal()] }),
   );
+  const { engine, initialData } = await openDatabase(services);
+  const data = { ...initialData!, sales: createCollection([]) };
+
+  engine.stage(data);
+  await engine.commit();
+
+  expect((await openDatabase(services)).initialData).toEqual(data);
+});
+
+test('reverting a change whose write rejected after taking effect stores the previous data', async () => {
+  const services = await storeData(buildStoredData());
+  const { engine, initialData } = await openDatabase(services);
+  injectFault(services, 'lateRejection', 0);
+  engine.stage({ ...initialData!, sales: createCollection([buildSale()]) });
+  await expect(engine.commit()).rejects.toThrow('setMany');
+
+  engine.stage(initialData!);
+  await engine.commit();
+
+  expect((await openDatabase(services)).initialData).toEqual(initialData);
 });
 
 test('a slow write does not overwrite a later one', async () => {

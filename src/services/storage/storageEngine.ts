@@ -12,7 +12,7 @@ import {
 
 const COMMIT_ID_LENGTH = 8;
 
-/** Runs one operation at a time. Each one either takes effect whole or rejects with the stored data unchanged. */
+/** Runs one operation at a time. Each one takes effect whole or not at all. */
 export interface StorageEngine {
   /** Sets the data that the next `commit` writes. */
   stage(data: StoredData): void;
@@ -30,8 +30,10 @@ export function createStorageEngine(
 ): StorageEngine {
   let snapshot = loadedSnapshot;
   let stagedData: StoredData | null = null;
-  /** True until the first commit, and after a failed write or cleanup. */
+  /** True until the first commit, and after a failed cleanup. */
   let mayHaveOrphanRows = true;
+  /** A write that rejects may still have taken effect, so the stored data can differ from `snapshot`. */
+  let hasUnconfirmedWrite = false;
   let isClosed = false;
   let queue: Promise<unknown> = Promise.resolve();
 
@@ -46,19 +48,20 @@ export function createStorageEngine(
       throw new Error('the storage engine accepts no write after replace or erase');
     }
     const partitions = splitIntoPartitions(data);
-    if (!hasChanges(snapshot.partitions, partitions)) {
+    if (!hasUnconfirmedWrite && !hasChanges(snapshot.partitions, partitions)) {
       return;
     }
 
     const previous = snapshot;
-    const needsScan = mayHaveOrphanRows;
-    mayHaveOrphanRows = true;
+    const needsScan = mayHaveOrphanRows || hasUnconfirmedWrite;
+    hasUnconfirmedWrite = true;
     snapshot = await writeSnapshot(
       secureStore,
       previous,
       partitions,
       generateId().slice(0, COMMIT_ID_LENGTH),
     );
+    hasUnconfirmedWrite = false;
 
     // The data is committed, whether or not the cleanup succeeds.
     const [cleanup] = await Promise.allSettled([
