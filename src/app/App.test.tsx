@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { changeAppState, fillField, pressControl, submitForm } from '../../test/actions';
 import { buildSale } from '../../test/builders';
 import { createFakeServices } from '../../test/fakes/services';
 import { launchApp, renderApp, restartApp, unlockApp } from '../../test/renderApp';
 import { seedStorage } from '../../test/store';
+import { presentToast } from '../components/overlays/toast';
 
 describe('after a failed read', () => {
   async function launchWithReadError() {
@@ -75,4 +76,16 @@ test('moves to the new day when the app resumes after midnight', async () => {
   await changeAppState('active');
 
   expect(screen.getByRole('button', { name: /^Fone sem fio, Yesterday/ })).toBeOnTheScreen();
+});
+
+test('a toast that the lock interrupts is gone after unlocking', async () => {
+  const { clock } = await renderApp();
+  await act(() => presentToast('success', { title: 'Sale saved' }));
+
+  await changeAppState('background');
+  clock.advanceTime(60_000);
+  await changeAppState('active');
+  await unlockApp();
+
+  expect(screen.queryByText('Sale saved')).toBeNull();
 });

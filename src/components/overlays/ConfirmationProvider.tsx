@@ -1,4 +1,4 @@
-import { createContext, useContext, useMemo, useState, type ReactNode } from 'react';
+import { createContext, useContext, useMemo, useRef, useState, type ReactNode } from 'react';
 import { Button } from '../ui/Button';
 import type { IconName } from '../ui/Icon';
 import { IconMessage } from '../ui/IconMessage';
@@ -36,10 +36,16 @@ export function ConfirmationProvider({ children }: { children: ReactNode }): Rea
   const [request, setRequest] = useState<(Question & { resolve(answer: Answer): void }) | null>(
     null,
   );
+  const lastResolveRef = useRef<(answer: Answer) => void>(null);
 
   const confirmation = useMemo<Confirmation>(() => {
     const requestAnswer = (question: Question): Promise<Answer> =>
-      new Promise(resolve => setRequest({ ...question, resolve }));
+      new Promise(resolve => {
+        // A second tap can ask before the first sheet covers the screen, and the first caller still awaits its answer.
+        lastResolveRef.current?.('dismissed');
+        lastResolveRef.current = resolve;
+        setRequest({ ...question, resolve });
+      });
     return {
       requestAnswer,
       confirmAction: async question => (await requestAnswer(question)) === 'confirmed',

@@ -1,7 +1,8 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { useState, type ReactNode } from 'react';
+import { useContext, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ConfirmationProvider } from './ConfirmationProvider';
+import { CoveredByLockContext } from './CoveredByLockContext';
 import { SheetStackContext } from './sheetStack';
 import { ToastHost } from './ToastHost';
 
@@ -9,6 +10,7 @@ import { ToastHost } from './ToastHost';
 export function OverlayProvider({ children }: { children: ReactNode }): ReactNode {
   const sheetStack = useState<string[]>([]);
   const [sheetIds] = sheetStack;
+  const isCovered = useContext(CoveredByLockContext);
   return (
     <SheetStackContext value={sheetStack}>
       <BottomSheetModalProvider>
@@ -18,7 +20,8 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
           </View>
         </ConfirmationProvider>
       </BottomSheetModalProvider>
-      <ToastHost />
+      {/* The library controls only the host that mounted last, so a covered host would never hide its toast. */}
+      {!isCovered && <ToastHost />}
     </SheetStackContext>
   );
 }
