@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { fillField, getControl, pickDate, pressControl } from '../support/actions';
+import { fillField, getControl, pressControl } from '../support/actions';
+import { fillExtremeSale, pickRecordDate } from '../support/recordForm';
 import { scrollScreen, type Tour } from '../support/tour';
 
 const FILE_WITHOUT_COSTS = {
@@ -75,16 +76,9 @@ export const tours: Tour[] = [
     options: { scenario: 'mei' },
     async visitStates({ page, t, captureState }) {
       await pressControl(page, t('common.add'));
-      await fillField(page, t('sales.form.grossValue'), '9.999.999,99');
-      await pressControl(page, t('common.activities.resale'), 'radio');
-      await fillField(
-        page,
-        t('sales.form.description.goods'),
-        'Conjunto de panelas antiaderentes com tampa de vidro, 12 peças',
-      );
-      await fillField(page, t('common.unitCost'), '9.999.999,99');
+      await fillExtremeSale(page, t);
       await fillField(page, t('expenses.categories.shipping'), '2.500.000,00');
-      await pickDate(page, new RegExp(`^${t('common.date')}:`), '2025-01-20');
+      await pickRecordDate(page, t, '2025-01-20');
       await pressControl(page, t('records.sales.save'));
       await pressControl(page, t('dashboard.openInsights'));
       await pressControl(page, /2026$/);

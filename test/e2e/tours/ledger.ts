@@ -1,4 +1,5 @@
-import { fillField, getControl, pickDate, pressControl, swipeLeft } from '../support/actions';
+import { fillField, getControl, pressControl, swipeLeft } from '../support/actions';
+import { fillExtremeSale, pickRecordDate } from '../support/recordForm';
 import { scrollScreen, type Tour } from '../support/tour';
 
 export const tours: Tour[] = [
@@ -41,20 +42,13 @@ export const tours: Tour[] = [
     async visitStates({ page, t, captureState }) {
       await pressControl(page, t('common.add'));
       await captureState('new');
-      await pickDate(page, new RegExp(`^${t('common.date')}:`), '2026-10-15');
+      await pickRecordDate(page, t, '2026-10-15');
       await pressControl(page, t('sales.form.feeAsPercent'), 'radio');
       await fillField(page, t('sales.form.fee'), '120');
       await pressControl(page, t('records.sales.save'));
       await captureState('errors');
-      await pickDate(page, new RegExp(`^${t('common.date')}:`), '2026-10-14');
-      await fillField(page, t('sales.form.grossValue'), '9.999.999,99');
-      await pressControl(page, t('common.activities.resale'), 'radio');
-      await fillField(
-        page,
-        t('sales.form.description.goods'),
-        'Conjunto de panelas antiaderentes com tampa de vidro, 12 peças',
-      );
-      await fillField(page, t('common.unitCost'), '9.999.999,99');
+      await pickRecordDate(page, t, '2026-10-14');
+      await fillExtremeSale(page, t);
       await fillField(page, t('sales.form.fee'), '19,9');
       await captureState('extremes');
       await pressControl(page, t('records.sales.save'));

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { enterPin, fillField, getControl, pickDate, pressControl } from '../support/actions';
+import { pickRecordDate } from '../support/recordForm';
 import { scrollScreen, type Tour } from '../support/tour';
 
 const CEILING_CARD = /^(Limite do MEI em|MEI ceiling in)/;
@@ -22,7 +23,7 @@ async function completeMeiSetup(page: Page, t: TFunction) {
 async function submitSale(page: Page, t: TFunction, amount: string, date: string) {
   await pressControl(page, t('common.add'));
   await fillField(page, t('sales.form.grossValue'), amount);
-  await pickDate(page, new RegExp(`^${t('common.date')}:`), date);
+  await pickRecordDate(page, t, date);
   await pressControl(page, t('records.sales.save'));
 }
 

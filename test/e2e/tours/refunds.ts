@@ -1,13 +1,7 @@
 import type { Page } from '@playwright/test';
 import { readImportFixture } from '../../importFiles';
-import {
-  enterPin,
-  fillField,
-  getControl,
-  pickDate,
-  pressControl,
-  swipeLeft,
-} from '../support/actions';
+import { enterPin, fillField, getControl, pressControl, swipeLeft } from '../support/actions';
+import { pickRecordDate } from '../support/recordForm';
 import { scrollScreen, type Tour } from '../support/tour';
 
 const LONG_FILE_NAME = '35261012345678000195550010000012341000012345-procNFe-devolucao.xml';
@@ -91,7 +85,6 @@ export const tours: Tour[] = [
     name: 'sale-refunds',
     options: { scenario: 'mei' },
     async visitStates({ page, t, captureState }) {
-      const dateField = new RegExp(`^${t('common.date')}:`);
       await pressControl(page, t('common.tabs.Sales'), 'tab');
       await pressControl(page, /Shopee.*R\$/);
       await pressControl(page, t('refunds.add'));
@@ -100,13 +93,13 @@ export const tours: Tour[] = [
       await captureState('cancellation');
       await fillField(page, t('refunds.form.recoveredFees'), '9.999.999,99');
       await fillField(page, t('refunds.form.amount'), '9.999.999,99');
-      await pickDate(page, dateField, '2026-01-05');
+      await pickRecordDate(page, t, '2026-01-05');
       await pressControl(page, t('records.refunds.save'));
       await captureState('errors');
       await fillField(page, t('refunds.form.amount'), '10,00');
       await fillField(page, t('refunds.form.recoveredFees'), '');
       await fillField(page, t('refunds.form.recoveredCost'), '');
-      await pickDate(page, dateField, '2026-10-14');
+      await pickRecordDate(page, t, '2026-10-14');
       await attachFile(page, t('refunds.attachment.add'), LONG_FILE_NAME, '<NFe></NFe>');
       await getControl(page, t('refunds.attachment.replace')).waitFor();
       await scrollScreen(page);
