@@ -47,14 +47,14 @@ afterAll(() => rmSync(directory, { recursive: true }));
 
 test('the documented script reads every record', () => {
   const { security, backupStatus, session, _persist, ...data } = state;
-  const expectedPartitions = splitIntoEntries(data);
+  const expectedEntries = splitIntoEntries(data);
 
-  const dataEntries = [...expectedPartitions.keys()].map(name => [
+  const actualEntries = [...expectedEntries.keys()].map(name => [
     name,
     JSON.parse(readEntry(name).toString()),
   ]);
 
-  expect(dataEntries).toEqual([...expectedPartitions]);
+  expect(actualEntries).toEqual([...expectedEntries]);
 });
 
 test('the documented script reads an attachment of several frames', () => {

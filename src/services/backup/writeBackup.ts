@@ -20,7 +20,7 @@ import { createBackupKey, type BackupServices } from './header';
 import { isDataEntryName } from './parseEntries';
 
 const ITERATION_COUNT = 600_000;
-/** For progress only: the number of dataEntries that take about as long to write as one attachment. */
+/** For progress only: the number of data entries that take about as long to write as one attachment. */
 const ATTACHMENT_WEIGHT = 10;
 
 export interface BackupOptions {
