@@ -19,7 +19,7 @@ export interface CollectionChanges<Item extends DatedRecord> {
 const NO_RECORDS: readonly never[] = [];
 
 /** `concat` copies whole arrays natively, where `flat` visits each element. */
-function concatLists<Item>(lists: readonly (readonly Item[])[]): Item[] {
+export function concatLists<Item>(lists: readonly (readonly Item[])[]): Item[] {
   return ([] as Item[]).concat(...lists);
 }
 

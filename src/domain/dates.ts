@@ -10,6 +10,8 @@ function padNumber(value: number, length: number): string {
   return String(value).padStart(length, '0');
 }
 
+const MONTH_SUFFIXES = Array.from({ length: 12 }, (_, index) => padNumber(index + 1, 2));
+
 /** Builds a month from `year` and a 1-based `monthNumber`. */
 export function buildMonth(year: number, monthNumber: number): Month {
   return `${padNumber(year, 4)}-${padNumber(monthNumber, 2)}`;
@@ -71,5 +73,5 @@ export function listMonths(firstMonth: Month, lastMonth: Month): Month[] {
 }
 
 export function listYearMonths(year: number): Month[] {
-  return listMonths(buildMonth(year, 1), buildMonth(year, 12));
+  return MONTH_SUFFIXES.map(suffix => `${year}-${suffix}`);
 }

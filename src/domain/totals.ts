@@ -43,14 +43,17 @@ export function computeTotals({
 }: Partial<RecordLists>): Totals {
   // One loop, because a call per sale and field is slow without a JIT.
   const saleSums = { grossValue: 0, cost: 0, fees: 0, shipping: 0, packaging: 0 };
+  const missingCostSales: Sale[] = [];
   for (const sale of sales) {
     saleSums.grossValue += sale.grossValue;
     saleSums.cost += computeCost(sale);
     saleSums.fees += computeFee(sale);
     saleSums.shipping += sale.shipping;
     saleSums.packaging += sale.packaging;
+    if (hasMissingCost(sale)) {
+      missingCostSales.push(sale);
+    }
   }
-  const missingCostSales = sales.filter(hasMissingCost);
   return {
     ...saleSums,
     saleCount: sales.length,

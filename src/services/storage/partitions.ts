@@ -13,27 +13,32 @@ function isMonthName(name: string): boolean {
   return /^\d/.test(name);
 }
 
-export function splitIntoPartitions({
-  sales,
-  expenses,
-  refunds,
-  withdrawals,
-  ...otherFields
-}: StoredData): Partitions {
+function hasSameLists(first: MonthPartition, second: MonthPartition): boolean {
+  return (
+    first.sales === second.sales &&
+    first.expenses === second.expenses &&
+    first.refunds === second.refunds &&
+    first.withdrawals === second.withdrawals
+  );
+}
+
+/** An unchanged month keeps its value from `previous`, so that partitions can be compared by reference. */
+export function splitIntoPartitions(data: StoredData, previous: Partitions): Partitions {
+  const { sales, expenses, refunds, withdrawals, ...otherFields } = data;
   const partitions: Partitions = new Map(Object.entries(otherFields));
-  const months = Object.keys({
-    ...sales.byMonth,
-    ...expenses.byMonth,
-    ...refunds.byMonth,
-    ...withdrawals.byMonth,
-  });
+  const months = Object.keys(Object.assign({}, ...RECORD_KINDS.map(kind => data[kind].byMonth)));
   for (const month of months) {
-    partitions.set(month, {
+    const previousValue = previous.get(month) as MonthPartition | undefined;
+    const value: MonthPartition = {
       sales: sales.byMonth[month],
       expenses: expenses.byMonth[month],
       refunds: refunds.byMonth[month],
       withdrawals: withdrawals.byMonth[month],
-    } satisfies MonthPartition);
+    };
+    partitions.set(
+      month,
+      previousValue && hasSameLists(previousValue, value) ? previousValue : value,
+    );
   }
   return partitions;
 }
@@ -47,14 +52,4 @@ export function joinPartitions(partitions: Partitions): unknown {
     data[kind] = { byMonth: Object.fromEntries(entries.filter(([, records]) => records)) };
   }
   return data;
-}
-
-/** Compares by reference: a field's value, or each record list of a month. */
-export function isSamePartition(name: string, previous: Partitions, next: Partitions): boolean {
-  if (!isMonthName(name)) {
-    return previous.get(name) === next.get(name);
-  }
-  const previousMonth = previous.get(name) as MonthPartition | undefined;
-  const nextMonth = next.get(name) as MonthPartition | undefined;
-  return RECORD_KINDS.every(kind => previousMonth?.[kind] === nextMonth?.[kind]);
 }

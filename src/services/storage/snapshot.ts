@@ -9,7 +9,7 @@ import {
   type Manifest,
   type PartitionIndex,
 } from './manifest';
-import { isSamePartition, type Partitions } from './partitions';
+import type { Partitions } from './partitions';
 import { MAX_ROW_PLAINTEXT_BYTES, type Row, type SecureStore } from './secureStore';
 
 /** Stored inside the manifest, because it changes together with a record and would add a row to that commit. */
@@ -41,7 +41,7 @@ export async function readSnapshot(secureStore: SecureStore): Promise<Snapshot> 
 export function hasChanges(previous: Partitions, next: Partitions): boolean {
   return (
     previous.size !== next.size ||
-    Array.from(next.keys()).some(name => !isSamePartition(name, previous, next))
+    Array.from(next.keys()).some(name => previous.get(name) !== next.get(name))
   );
 }
 
@@ -64,7 +64,7 @@ export async function writeSnapshot(
       return;
     }
     const previousLocation = previous.index[name];
-    if (previousLocation && isSamePartition(name, previous.partitions, partitions)) {
+    if (previousLocation && previous.partitions.get(name) === value) {
       index[name] = previousLocation;
       return;
     }

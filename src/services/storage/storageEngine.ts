@@ -47,7 +47,7 @@ export function createStorageEngine(
     if (isClosed) {
       throw new Error('the storage engine accepts no write after replace or erase');
     }
-    const partitions = splitIntoPartitions(data);
+    const partitions = splitIntoPartitions(data, snapshot.partitions);
     if (!hasUnconfirmedWrite && !hasChanges(snapshot.partitions, partitions)) {
       return;
     }

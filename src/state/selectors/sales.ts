@@ -1,5 +1,11 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { listRecords, sortNewestFirst, type Collection } from '../../domain/collection';
+import {
+  concatLists,
+  getMonthRecords,
+  listRecordMonths,
+  sortNewestFirst,
+  type Collection,
+} from '../../domain/collection';
 import { sumBy } from '../../domain/money';
 import type { Sale } from '../../domain/records';
 import { hasMissingCost } from '../../domain/sale';
@@ -66,5 +72,9 @@ export function createSaleMatcher(query: string): (sale: Sale) => boolean {
 
 /** Searches every month, ignoring case and accents. The result is newest first. */
 export function searchSales(sales: Collection<Sale>, query: string): Sale[] {
-  return sortNewestFirst(listRecords(sales).filter(createSaleMatcher(query)));
+  const matchesQuery = createSaleMatcher(query);
+  const months = listRecordMonths(sales).reverse();
+  return concatLists(
+    months.map(month => sortNewestFirst(getMonthRecords(sales, month).filter(matchesQuery))),
+  );
 }
