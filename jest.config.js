@@ -13,8 +13,6 @@ const UNTRANSPILED_PACKAGES = [
   'react-redux',
   'immer',
   'uuid',
-  'fast-check',
-  'pure-rand',
   'saxen',
   'victory-native',
   'd3-[^/]+',

@@ -232,7 +232,7 @@ describe('from Settings', () => {
     const services = await openFromSettings();
     await openBackup(services);
     const { writeBytes } = services.fileSystem;
-    const slowWrite = Promise.withResolvers<void>();
+    const slowWrite = createDeferred();
     jest
       .spyOn(services.fileSystem, 'writeBytes')
       .mockImplementation((path, bytes) => slowWrite.promise.then(() => writeBytes(path, bytes)));

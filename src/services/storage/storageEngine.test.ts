@@ -1,6 +1,7 @@
 import { HIGH_VOLUME_RESELLER } from '../../../dev/scenarios/businesses';
 import { generateData } from '../../../dev/scenarios/generateData';
 import { buildSale, buildStoredData, buildWithdrawal } from '../../../test/builders';
+import { createDeferred } from '../../../test/deferred';
 import { createFakeServices, TEST_TODAY } from '../../../test/fakes/services';
 import { injectFault } from '../../../test/faultInjection';
 import { createTestStore, openStore } from '../../../test/store';
@@ -111,7 +112,7 @@ test('reverting a change whose write rejected after taking effect stores the pre
 test('a slow write does not overwrite a later one', async () => {
   const { store, services } = await createTestStore();
   const { setMany } = services.keyValueStorage;
-  const slowWrite = Promise.withResolvers<void>();
+  const slowWrite = createDeferred();
   jest
     .spyOn(services.keyValueStorage, 'setMany')
     .mockImplementationOnce(entries => slowWrite.promise.then(() => setMany(entries)));
