@@ -14,6 +14,7 @@ import {
   readStoredData,
   TEST_PASSPHRASE,
 } from '../../../test/backup';
+import { createDeferred } from '../../../test/deferred';
 import { createFakeServices, type FakeServices } from '../../../test/fakes/services';
 import { launchApp, renderApp, restartApp, unlockApp } from '../../../test/renderApp';
 import { completeSecuritySteps } from '../../../test/setupActions';
